@@ -1,0 +1,30 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A `YYYY-MM-DD` string. It has no time zone, and string order is date order. */
+export type CalendarDate = string;
+
+export function toCalendarDate(date: Date | number): CalendarDate {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+/** Returns local noon of `date`, a time that no daylight saving transition skips. */
+export function parseCalendarDate(date: CalendarDate): Date {
+  return parseISO(`${date}T12:00`);
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
+
+export function isCalendarDate(text: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseCalendarDate(text));
+}
+
+/** Returns full years. A 29 February birthday falls on 1 March in common years. */
+export function calculateAge(dateOfBirth: CalendarDate, date: CalendarDate): number {
+  return differenceInYears(parseCalendarDate(date), parseCalendarDate(dateOfBirth));
+}

@@ -1,0 +1,64 @@
+import type { Discipline, DisciplineId } from '../events/types';
+import type { UnitSystem } from '../profile';
+import type { Mark, MeasuredEntry } from './types';
+
+export const INCHES_PER_FOOT = 12;
+export const QUARTER_GLYPHS = ['', '¼', '½', '¾'] as const;
+
+const MICROMETRES_PER_CENTIMETRE = 10_000;
+const MICROMETRES_PER_INCH = 25_400;
+
+const VERTICAL_JUMP_IDS = ['high-jump', 'pole-vault'];
+const LONG_THROW_IDS = [
+  'discus',
+  'hammer',
+  'javelin',
+  'ball-throw',
+  'vortex-throw',
+  'javelin-ball-throw',
+];
+
+export function convertInchesToMark(inches: number): Mark {
+  return Math.round((inches * MICROMETRES_PER_INCH) / MICROMETRES_PER_CENTIMETRE);
+}
+
+/**
+ * A metric mark is rounded down when measured, so the conversion first adds an allowance, then
+ * rounds down to a quarter inch, or to a whole inch in the long throws.
+ */
+export function convertMarkToInches(mark: Mark, disciplineId: DisciplineId): number {
+  const allowanceMicrometres = VERTICAL_JUMP_IDS.includes(disciplineId) ? 2000 : 4990;
+  const stepInches = LONG_THROW_IDS.includes(disciplineId) ? 1 : 0.25;
+  const micrometres = mark * MICROMETRES_PER_CENTIMETRE + allowanceMicrometres;
+  return Math.floor(micrometres / (MICROMETRES_PER_INCH * stepInches)) * stepInches;
+}
+
+/** Rounds down to a quarter inch. */
+export function splitInches(totalInches: number) {
+  return {
+    feet: Math.floor(totalInches / INCHES_PER_FOOT),
+    inches: Math.floor(totalInches % INCHES_PER_FOOT),
+    quarterCount: Math.floor(totalInches * 4) % 4,
+  };
+}
+
+/** Formats 78.75 as 6′ 6¾″. */
+export function formatInches(totalInches: number): string {
+  const { feet, inches, quarterCount } = splitInches(totalInches);
+  return `${feet}′ ${inches}${QUARTER_GLYPHS[quarterCount]}″`;
+}
+
+export function getEntryInches(entry: MeasuredEntry, disciplineId: DisciplineId): number {
+  return entry.enteredInches ?? convertMarkToInches(entry.mark, disciplineId);
+}
+
+/** Returns feet and inches for a field mark, if `units` is imperial or it was entered that way. */
+export function findImperialText(
+  entry: MeasuredEntry,
+  discipline: Discipline,
+  units: UnitSystem,
+): string | null {
+  const isImperial = units === 'imperial' || entry.enteredInches !== undefined;
+  if (discipline.kind === 'track' || !isImperial) return null;
+  return formatInches(getEntryInches(entry, discipline.id));
+}

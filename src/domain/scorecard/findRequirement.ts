@@ -1,0 +1,43 @@
+import {
+  findRequiredMark,
+  MAX_REALISTIC_POINTS,
+  type RequiredMark,
+} from '../scoring/findRequiredMark';
+import type { ScoringParameters } from '../scoring/scoreMark';
+import { isRowHandTimed } from './editScorecard';
+import type { ScorecardSummary } from './summarizeScorecard';
+import type { Scorecard } from './types';
+
+/** What the one blank row must score for the total to reach `targetTotal`. */
+export type Requirement = {
+  parameters: ScoringParameters;
+  isHandTimed: boolean;
+  targetTotal: number;
+  points: number;
+  outcome: RequiredMark | { kind: 'reached' } | { kind: 'unrealistic' };
+};
+
+function findOutcome(
+  points: number,
+  parameters: ScoringParameters,
+  isHandTimed: boolean,
+): Requirement['outcome'] {
+  if (points <= 0) return { kind: 'reached' };
+  if (points > MAX_REALISTIC_POINTS) return { kind: 'unrealistic' };
+  return findRequiredMark(points, parameters, isHandTimed);
+}
+
+/** Returns null unless there is a target total and exactly one row remains. */
+export function findRequirement(
+  scorecard: Scorecard,
+  { remainingRows, targetTotal, total }: ScorecardSummary,
+): Requirement | null {
+  const [row] = remainingRows;
+  if (!row || remainingRows.length > 1 || targetTotal === null) return null;
+
+  const { parameters } = row;
+  const isHandTimed = isRowHandTimed(scorecard, parameters.discipline);
+  const points = targetTotal - total;
+  const outcome = findOutcome(points, parameters, isHandTimed);
+  return { parameters, isHandTimed, targetTotal, points, outcome };
+}

@@ -1,0 +1,2 @@
+export const KILOGRAMS_PER_POUND = 0.45359237;
+export const METRES_PER_INCH = 0.0254;
