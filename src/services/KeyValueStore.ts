@@ -1,0 +1,7 @@
+export type KeyValueStore = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  multiRemove: (keys: readonly string[]) => Promise<void>;
+  getAllKeys: () => Promise<readonly string[]>;
+};

@@ -1,0 +1,19 @@
+import type { Clock } from './Clock';
+import type { DatePicker } from './DatePicker';
+import type { Haptics } from './Haptics';
+import type { KeyValueStore } from './KeyValueStore';
+import type { Locale } from './Locale';
+import type { Sharing } from './Sharing';
+
+/** Everything the app needs from the platform. Each entry point passes its own set to `App`. */
+export type Services = {
+  keyValueStore: KeyValueStore;
+  clock: Clock;
+  haptics: Haptics;
+  locale: Locale;
+  sharing: Sharing;
+  datePicker: DatePicker;
+  createId: () => string;
+  /** Returns a number in [0, 1). */
+  getRandomNumber: () => number;
+};

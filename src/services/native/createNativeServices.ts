@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { systemClock } from '../Clock';
+import type { Services } from '../Services';
+import { nativeDatePicker } from './nativeDatePicker';
+import { nativeHaptics } from './nativeHaptics';
+import { nativeSharing } from './nativeSharing';
+
+export function createNativeServices(): Services {
+  return {
+    keyValueStore: AsyncStorage,
+    clock: systemClock,
+    haptics: nativeHaptics,
+    locale: { getRegionCode: () => getLocales()[0].regionCode },
+    sharing: nativeSharing,
+    datePicker: nativeDatePicker,
+    createId: randomUUID,
+    getRandomNumber: Math.random,
+  };
+}
