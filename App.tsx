@@ -1,0 +1,52 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppThemeProvider } from './src/components/common/AppThemeProvider';
+import { ErrorBoundary } from './src/components/common/ErrorBoundary';
+import { usePersistence } from './src/hooks/usePersistence';
+import { ServicesContext } from './src/hooks/useServices';
+import { StoresContext } from './src/hooks/useStores';
+import { i18n } from './src/i18n';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Services } from './src/services/Services';
+import { createStores } from './src/stores/createStores';
+import { fontAssets } from './src/theme/fontAssets';
+
+type AppProps = {
+  services: Services;
+  /** Called once fonts and stored data have loaded. */
+  onReady?: () => void;
+};
+
+export function App({ services, onReady }: AppProps) {
+  const [stores] = useState(() => createStores(services));
+  const isDataLoaded = usePersistence(stores);
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isReady = isDataLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) onReady?.();
+  }, [isReady, onReady]);
+
+  if (!isReady) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <StoresContext value={stores}>
+        <I18nextProvider i18n={i18n}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <AppThemeProvider>
+                <ErrorBoundary onReset={stores.sheets.removeAllSheets}>
+                  <RootNavigator />
+                </ErrorBoundary>
+              </AppThemeProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </I18nextProvider>
+      </StoresContext>
+    </ServicesContext>
+  );
+}

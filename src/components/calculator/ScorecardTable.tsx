@@ -1,0 +1,99 @@
+import sumBy from 'lodash/sumBy';
+import { Fragment, memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import styled from 'styled-components/native';
+import { splitIntoDays } from '../../domain/events/splitIntoDays';
+import type { CombinedEvent } from '../../domain/events/types';
+import { isRowHandTimed } from '../../domain/scorecard/editScorecard';
+import { joinDetails } from '../../i18n/formatText';
+import { spacing } from '../../theme/tokens';
+import { Fill, Row } from '../common/Layout';
+import { Text } from '../common/Text';
+import { POINTS_COLUMN_WIDTH } from '../marks/MarkRow';
+import { useScrollToActiveRow } from '../marks/useScrollToActiveRow';
+import { ScorecardRow, TARGET_COLUMN_WIDTH } from './ScorecardRow';
+import type { ScorecardEntry } from './useScorecardEntry';
+
+const Content = styled.View`
+  padding-bottom: ${spacing.sm}px;
+`;
+
+const HeaderRow = styled(Row)`
+  padding: ${spacing.sm}px ${spacing.lg}px ${spacing.xs}px;
+`;
+
+const ColumnLabel = styled(Text).attrs({ variant: 'label', align: 'right' })<{ $width: number }>`
+  min-width: ${({ $width }) => $width}px;
+`;
+
+type DayHeaderProps = { title: string; hasTargetColumn: boolean };
+
+const DayHeader = memo(function DayHeader({ title, hasTargetColumn }: DayHeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <HeaderRow $gap="sm">
+      <Fill>
+        <Text variant="label" role="heading">
+          {title}
+        </Text>
+      </Fill>
+      <Text variant="label">{t('calculator.columns.mark')}</Text>
+      <ColumnLabel $width={POINTS_COLUMN_WIDTH}>{t('calculator.columns.points')}</ColumnLabel>
+      {hasTargetColumn && (
+        <ColumnLabel $width={TARGET_COLUMN_WIDTH}>{t('calculator.columns.target')}</ColumnLabel>
+      )}
+    </HeaderRow>
+  );
+});
+
+type ScorecardTableProps = { event: CombinedEvent; scorecardEntry: ScorecardEntry };
+
+export function ScorecardTable({ event, scorecardEntry }: ScorecardTableProps) {
+  const { t } = useTranslation();
+  const { draft, summary, mode, markEntry, selectRow } = scorecardEntry;
+  const { scrollViewProps, contentRef, activeRowRef } = useScrollToActiveRow(markEntry.activeIndex);
+  const hasTargetColumn = mode === 'results' && summary.rows.some((row) => row.target);
+
+  const days = splitIntoDays(event, summary.rows).map(({ dayNumber, firstIndex, rows }) => {
+    const subtotal = sumBy(
+      rows,
+      (row) => (mode === 'results' ? row.points : row.targetPoints) ?? 0,
+    );
+    const title =
+      event.rowCountsByDay.length === 1
+        ? t('calculator.columns.discipline')
+        : joinDetails(t('calculator.day', { dayNumber }), subtotal > 0 && String(subtotal));
+    return { firstIndex, rows, title };
+  });
+
+  return (
+    <ScrollView {...scrollViewProps}>
+      <Content ref={contentRef} collapsable={false}>
+        {days.map(({ firstIndex, rows, title }) => (
+          <Fragment key={firstIndex}>
+            <DayHeader title={title} hasTargetColumn={hasTargetColumn} />
+            {rows.map((row, offset) => {
+              const index = firstIndex + offset;
+              const isActive = index === markEntry.activeIndex;
+              return (
+                <View key={index} ref={isActive ? activeRowRef : null} collapsable={false}>
+                  <ScorecardRow
+                    {...row}
+                    index={index}
+                    mode={mode}
+                    hasTargetColumn={hasTargetColumn}
+                    isHandTimed={isRowHandTimed(draft, row.parameters.discipline)}
+                    isActive={isActive}
+                    input={isActive ? markEntry.input : null}
+                    onSelect={selectRow}
+                  />
+                </View>
+              );
+            })}
+          </Fragment>
+        ))}
+      </Content>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,46 @@
+import styled from 'styled-components/native';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type ChipProps = TouchableProps & {
+  label: string;
+  isSelected: boolean;
+  /** `radio` within a group, `switch` for a toggle, `button` if it opens a sheet. */
+  role?: 'radio' | 'switch' | 'button';
+};
+
+const TouchTarget = styled(Touchable)`
+  min-width: ${MIN_TOUCH_SIZE}px;
+  padding: ${spacing.xs}px 0;
+`;
+
+const Pill = styled.View<{ $isSelected: boolean }>`
+  min-height: 36px;
+  align-items: center;
+  justify-content: center;
+  padding: 0 11px;
+  border-radius: ${radii.pill}px;
+  background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'accent' : 'raised']};
+`;
+
+export function Chip({ label, isSelected, role = 'radio', ...touchableProps }: ChipProps) {
+  return (
+    <TouchTarget
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      {...touchableProps}
+    >
+      <Pill $isSelected={isSelected}>
+        <Text
+          variant="caption"
+          weight="semiBold"
+          color={isSelected ? 'onAccent' : 'muted'}
+          numberOfLines={1}
+        >
+          {label}
+        </Text>
+      </Pill>
+    </TouchTarget>
+  );
+}

@@ -1,0 +1,26 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
+
+/** The base of every control: a button that dims while pressed or disabled. */
+export function Touchable({ style, ...pressableProps }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function ReferenceTile() {
+  return null;
+}

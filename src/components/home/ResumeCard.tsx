@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import maxBy from 'lodash/maxBy';
+import { useTranslation } from 'react-i18next';
+import { getEvent } from '../../data/events';
+import { scoreScorecard } from '../../data/scorecards';
+import { formatMark } from '../../domain/marks/formatMark';
+import { hasEntries } from '../../domain/scorecard/editScorecard';
+import { findRequirement } from '../../domain/scorecard/findRequirement';
+import type { ScorecardSummary } from '../../domain/scorecard/summarizeScorecard';
+import type { Draft } from '../../domain/scorecard/types';
+import { useCollectionSelector } from '../../hooks/useCollection';
+import { t as translate } from '../../i18n';
+import { formatRowName } from '../../i18n/formatEquipment';
+import { joinDetails } from '../../i18n/formatText';
+import { ProgressBar } from '../calculator/ProgressBar';
+import { TouchableCard } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Fill, Row, Stack } from '../common/Layout';
+import { Text } from '../common/Text';
+
+function findLatestDraft(drafts: Record<string, Draft>): Draft | undefined {
+  return maxBy(Object.values(drafts).filter(hasEntries), 'updatedAt');
+}
+
+function describeNextStep(draft: Draft, summary: ScorecardSummary): string {
+  const [nextRow] = summary.remainingRows;
+  if (!nextRow) return translate('home.review');
+
+  const requirement = findRequirement(draft, summary);
+  const { kind } = nextRow.parameters.discipline;
+  return joinDetails(
+    translate('home.next', { discipline: formatRowName(nextRow.parameters) }),
+    requirement?.outcome.kind === 'mark' &&
+      translate('home.required', {
+        mark: formatMark(requirement.outcome.mark, kind, requirement.isHandTimed),
+        targetTotal: requirement.targetTotal,
+      }),
+  );
+}
+
+/** Opens the most recently changed draft that has a mark; renders nothing if there is none. */
+export function ResumeCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const draft = useCollectionSelector('drafts', findLatestDraft);
+  if (!draft) return null;
+
+  const event = getEvent(draft.eventId);
+  const summary = scoreScorecard(draft);
+  const { rows, total, doneCount, remainingRows, isWithdrawn } = summary;
+  const status = remainingRows.length > 0 ? t('home.inProgress') : t('home.finished');
+
+  return (
+    <TouchableCard
+      testID="home-resume"
+      $tone="accent"
+      $gap="sm"
+      onPress={() => navigation.navigate('Calculator', { eventId: event.id })}
+    >
+      <Stack>
+        <Row $gap="sm">
+          <Fill>
+            <Text variant="label" color="accentText">
+              {joinDetails(isWithdrawn ? 'DNF' : status, event.name)}
+            </Text>
+          </Fill>
+          <Icon name="arrow-forward" color="accentText" />
+        </Row>
+        <Row $gap="sm" $align="baseline">
+          <Text variant="hero" isNumeric>
+            {total}
+          </Text>
+          <Fill>
+            <Text weight="semiBold" color="muted">
+              {joinDetails(
+                t('home.progress', { doneCount, rowCount: rows.length }),
+                event.scoringStatus === 'estimated' && t('calculator.estimated'),
+              )}
+            </Text>
+          </Fill>
+        </Row>
+      </Stack>
+      <ProgressBar rows={rows} blankColor="accentBorder" />
+      <Text variant="caption" color="muted">
+        {describeNextStep(draft, summary)}
+      </Text>
+    </TouchableCard>
+  );
+}

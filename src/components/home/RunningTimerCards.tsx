@@ -1,0 +1,3 @@
+export function RunningTimerCards() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimersTile() {
+  return null;
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { scoreScorecard } from '../../data/scorecards';
+import type { ResultSet } from '../../domain/scorecard/types';
+import { useOpenSheet } from '../../hooks/useSheet';
+import { formatDate, joinDetails } from '../../i18n/formatText';
+import { spacing } from '../../theme/tokens';
+import { IconButton } from '../common/IconButton';
+import { Fill, Row } from '../common/Layout';
+import { ListRow } from '../common/ListRow';
+import { Text } from '../common/Text';
+import { SetMenuSheet } from './SetMenuSheet';
+
+type ResultSetRowProps = { resultSet: ResultSet; isLoaded: boolean; onLoad: () => void };
+
+const MenuButton = styled(IconButton)`
+  margin-right: -${spacing.md}px;
+`;
+
+export function ResultSetRow({ resultSet, isLoaded, onLoad }: ResultSetRowProps) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const { total, doneCount, rows } = scoreScorecard(resultSet);
+
+  return (
+    <Row>
+      <Fill>
+        <ListRow
+          testID="result-set"
+          title={resultSet.name}
+          subtitle={joinDetails(
+            formatDate(resultSet.date),
+            doneCount < rows.length &&
+              t('calculator.progress', { doneCount, rowCount: rows.length }),
+            resultSet.ageGrading && t('grading.chip', { age: resultSet.ageGrading.age }),
+            isLoaded && t('calculator.sets.isLoaded'),
+          )}
+          trailing={
+            <Text
+              variant="heading"
+              weight="extraBold"
+              color={isLoaded ? 'accentText' : 'text'}
+              isNumeric
+            >
+              {total}
+            </Text>
+          }
+          onPress={onLoad}
+        />
+      </Fill>
+      <MenuButton
+        icon="ellipsis-vertical"
+        size={18}
+        color="muted"
+        label={t('calculator.sets.actions', { name: resultSet.name })}
+        onPress={() => openSheet(<SetMenuSheet resultSet={resultSet} onLoad={onLoad} />)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { removeRecord } from '../../domain/lists';
+import type { ResultSet, Scorecard } from '../../domain/scorecard/types';
+import { useCollectionStore } from '../../hooks/useCollection';
+import { useRecordActions } from '../../hooks/useRecordActions';
+import { useServices } from '../../hooks/useServices';
+import { useShare } from '../../hooks/useShare';
+import { useOpenSheet } from '../../hooks/useSheet';
+import { formatDate } from '../../i18n/formatText';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { MenuSheet } from '../sheets/MenuSheet';
+import { formatScorecardText } from './formatScorecardText';
+import { SetFormSheet } from './SetFormSheet';
+
+type SetMenuSheetProps = { resultSet: ResultSet; onLoad: () => void };
+
+export function SetMenuSheet({ resultSet, onLoad }: SetMenuSheetProps) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const openSheet = useOpenSheet();
+  const { shareText } = useShare();
+  const store = useCollectionStore('resultSets');
+  const { saveRecord } = useRecordActions(store);
+
+  function renameSet(name: string, scorecard: Scorecard) {
+    return saveRecord({ ...resultSet, ...scorecard, name, updatedAt: clock.getWallTimeMs() });
+  }
+
+  const renameSheet = (
+    <SetFormSheet
+      title={t('calculator.sets.rename')}
+      initialName={resultSet.name}
+      scorecard={resultSet}
+      onSubmit={renameSet}
+    />
+  );
+  // Deletion asks first, because an undo after another save could exceed the limit per event.
+  const deleteSheet = (
+    <ConfirmSheet
+      title={t('calculator.sets.delete.title')}
+      message={t('calculator.sets.delete.message', { name: resultSet.name })}
+      confirmLabel={t('common.delete')}
+      onConfirm={() => store.update((sets) => removeRecord(sets, resultSet.id))}
+    />
+  );
+
+  return (
+    <MenuSheet
+      title={resultSet.name}
+      subtitle={formatDate(resultSet.date)}
+      items={[
+        {
+          testID: 'set-load',
+          icon: 'open-outline',
+          title: t('calculator.sets.load'),
+          onPress: onLoad,
+        },
+        {
+          testID: 'set-share',
+          icon: 'share-outline',
+          title: t('calculator.share.action'),
+          onPress: () => shareText(formatScorecardText(resultSet)),
+        },
+        {
+          testID: 'set-rename',
+          icon: 'create-outline',
+          title: t('calculator.sets.rename'),
+          onPress: () => openSheet(renameSheet),
+        },
+        {
+          testID: 'set-delete',
+          icon: 'trash-outline',
+          title: t('common.delete'),
+          isDestructive: true,
+          onPress: () => openSheet(deleteSheet),
+        },
+      ]}
+    />
+  );
+}

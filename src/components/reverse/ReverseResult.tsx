@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import type { CombinedEvent } from '../../domain/events/types';
+import { formatMark } from '../../domain/marks/formatMark';
+import { findRequiredMark, getPointsRange } from '../../domain/scoring/findRequiredMark';
+import {
+  getRaceDistanceM,
+  scoreMark,
+  type ScoringParameters,
+} from '../../domain/scoring/scoreMark';
+import { isBeyondWorldRecord } from '../../domain/scoring/worldRecord';
+import { useProfile } from '../../hooks/useProfile';
+import { useOpenSheet } from '../../hooks/useSheet';
+import { joinDetails } from '../../i18n/formatText';
+import { describeRow } from '../calculator/describeRow';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { RacePlan } from './RacePlan';
+import { RequiredMarkCard } from './RequiredMarkCard';
+import { ScoringTablePreview, ScoringTableSheet } from './ScoringTable';
+
+type ReverseResultProps = {
+  event: CombinedEvent;
+  parameters: ScoringParameters;
+  isHandTimed: boolean;
+  pointsText: string;
+  isEditing: boolean;
+  onPress: () => void;
+};
+
+export function ReverseResult({
+  event,
+  parameters,
+  isHandTimed,
+  ...cardProps
+}: ReverseResultProps) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const units = useProfile((profile) => profile.units);
+  const points = Number(cardProps.pointsText);
+  const required = findRequiredMark(points, parameters, isHandTimed);
+
+  if (required.kind !== 'mark') {
+    const message =
+      cardProps.pointsText === ''
+        ? t('reverse.empty')
+        : t(`reverse.${required.kind}`, getPointsRange(parameters, isHandTimed));
+    return (
+      <>
+        <RequiredMarkCard {...cardProps} markText={null} detail="" />
+        <Notice severity={required.kind === 'unreachable' ? 'warning' : 'info'} message={message} />
+      </>
+    );
+  }
+
+  const { mark } = required;
+  const scoredPoints = scoreMark(mark, parameters, isHandTimed);
+  const tableProps = { centerMark: mark, parameters, isHandTimed };
+
+  return (
+    <>
+      <RequiredMarkCard
+        {...cardProps}
+        markText={formatMark(mark, parameters.discipline.kind, isHandTimed)}
+        detail={joinDetails(
+          describeRow({ mark, isHandTimed }, parameters, units),
+          scoredPoints !== points && t('marks.points', { count: scoredPoints }),
+          isBeyondWorldRecord(mark, parameters, event.sex, isHandTimed) &&
+            t('reverse.beyondRecord'),
+        )}
+      />
+      {parameters.discipline.group === 'distance' ? (
+        <RacePlan
+          key={event.venue}
+          race={{ time: mark, distanceM: getRaceDistanceM(parameters) }}
+          venue={event.venue}
+        />
+      ) : (
+        <ScoringTablePreview {...tableProps} />
+      )}
+      <Button
+        testID="show-scoring-table"
+        variant="secondary"
+        label={t('reverse.showTable')}
+        onPress={() => openSheet(<ScoringTableSheet {...tableProps} />)}
+      />
+    </>
+  );
+}

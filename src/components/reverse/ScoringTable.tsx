@@ -1,0 +1,122 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import styled from 'styled-components/native';
+import { formatDelta, formatMark } from '../../domain/marks/formatMark';
+import { findImperialText } from '../../domain/marks/imperial';
+import type { Mark } from '../../domain/marks/types';
+import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
+import { buildScoringTable, type ScoringTableRow } from '../../domain/scoring/scoringTable';
+import { useProfile } from '../../hooks/useProfile';
+import { formatRowName } from '../../i18n/formatEquipment';
+import { Inset } from '../common/Layout';
+import { ListCard } from '../common/ListCard';
+import { TABLE_ROW_HEIGHT, TableHeader, TableRow } from '../common/TableRow';
+import { Sheet } from '../sheets/Sheet';
+
+const PREVIEW_RADIUS = 2;
+const SHEET_RADIUS = 60;
+/** The number of rows above the result when the sheet opens. */
+const LEADING_ROW_COUNT = 5;
+
+type ScoringTableProps = { centerMark: Mark; parameters: ScoringParameters; isHandTimed: boolean };
+
+function ScoringHeader({ parameters }: ScoringTableProps) {
+  const { t } = useTranslation();
+  const units = useProfile((profile) => profile.units);
+  const hasImperialColumn = units === 'imperial' && parameters.discipline.kind !== 'track';
+  return (
+    <TableHeader
+      labels={[
+        t('calculator.columns.mark'),
+        ...(hasImperialColumn ? [t('marks.keypad.imperial')] : []),
+        t('reverse.change'),
+        t('calculator.columns.points'),
+      ]}
+    />
+  );
+}
+
+function ScoringRow({
+  mark,
+  points,
+  centerMark,
+  parameters,
+  isHandTimed,
+}: ScoringTableProps & ScoringTableRow) {
+  const units = useProfile((profile) => profile.units);
+  const imperialText = findImperialText({ mark }, parameters.discipline, units);
+  const isResult = mark === centerMark;
+  return (
+    <TableRow
+      testID="scoring-row"
+      color={isResult ? 'accentText' : 'text'}
+      cells={[
+        formatMark(mark, parameters.discipline.kind, isHandTimed),
+        ...(imperialText ? [imperialText] : []),
+        isResult ? '' : formatDelta(points - scoreMark(centerMark, parameters, isHandTimed)),
+        String(points),
+      ]}
+    />
+  );
+}
+
+export function ScoringTablePreview(props: ScoringTableProps) {
+  const rows = buildScoringTable(
+    props.centerMark,
+    PREVIEW_RADIUS,
+    props.parameters,
+    props.isHandTimed,
+  );
+  return (
+    <ListCard>
+      <ScoringHeader {...props} />
+      {rows.map((row) => (
+        <ScoringRow key={row.mark} {...props} {...row} />
+      ))}
+    </ListCard>
+  );
+}
+
+const SheetRow = styled(Inset)<{ $isResult: boolean }>`
+  background-color: ${({ theme, $isResult }) => theme.colors[$isResult ? 'accentTint' : 'card']};
+`;
+
+export function ScoringTableSheet(props: ScoringTableProps) {
+  const { t } = useTranslation();
+  const rows = buildScoringTable(
+    props.centerMark,
+    SHEET_RADIUS,
+    props.parameters,
+    props.isHandTimed,
+  );
+  const resultIndex = rows.findIndex(({ mark }) => mark === props.centerMark);
+
+  return (
+    <Sheet
+      title={t('reverse.table')}
+      subtitle={formatRowName(props.parameters)}
+      isScrollable={false}
+    >
+      <Inset>
+        <ScoringHeader {...props} />
+      </Inset>
+      <FlatList
+        data={rows}
+        keyExtractor={({ mark }) => String(mark)}
+        renderItem={({ item, index }) => (
+          <SheetRow $isResult={index === resultIndex}>
+            <ScoringRow {...props} {...item} />
+          </SheetRow>
+        )}
+        getItemLayout={(_rows, index) => ({
+          index,
+          length: TABLE_ROW_HEIGHT,
+          offset: index * TABLE_ROW_HEIGHT,
+        })}
+        initialScrollIndex={Math.max(0, resultIndex - LEADING_ROW_COUNT)}
+        initialNumToRender={16}
+        windowSize={3}
+      />
+    </Sheet>
+  );
+}

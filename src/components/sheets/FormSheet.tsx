@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
+import { Button } from '../common/Button';
+import { Fill, Row, Stack } from '../common/Layout';
+import { DiscardSheet } from './DiscardSheet';
+import { Sheet } from './Sheet';
+
+type FormSheetProps<Output> = {
+  title: string;
+  subtitle?: string;
+  /** The result of `useSchemaForm`. */
+  form: {
+    isDirty: boolean;
+    handleSubmit: (onValid: (output: Output) => void) => () => Promise<unknown>;
+  };
+  submitLabel?: string;
+  /** Receives validated values. The sheet closes if it returns true. */
+  onSubmit: (output: Output) => boolean;
+  /** Adds a Delete button. The sheet closes if it returns true. */
+  onDelete?: () => boolean;
+  children: ReactNode;
+};
+
+/** A form with Save, which asks before it discards changes. */
+export function FormSheet<Output>({
+  title,
+  subtitle,
+  form,
+  submitLabel,
+  onSubmit,
+  onDelete,
+  children,
+}: FormSheetProps<Output>) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const closeSheet = useCloseSheet();
+
+  const submitForm = form.handleSubmit((output) => {
+    if (onSubmit(output)) closeSheet();
+  });
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      onDismiss={
+        form.isDirty ? () => openSheet(<DiscardSheet onDiscard={closeSheet} />) : undefined
+      }
+      footer={
+        <Row $gap="sm">
+          {onDelete && (
+            <Button
+              testID="form-delete"
+              variant="destructive"
+              label={t('common.delete')}
+              onPress={() => onDelete() && closeSheet()}
+            />
+          )}
+          <Fill>
+            <Button
+              testID="form-submit"
+              label={submitLabel ?? t('common.save')}
+              onPress={() => void submitForm()}
+            />
+          </Fill>
+        </Row>
+      }
+    >
+      <Stack $gap="lg">{children}</Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,135 @@
+import { memo } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import type { CombinedEvent } from '../../domain/events/types';
+import { formatMark, formatTime } from '../../domain/marks/formatMark';
+import { findImperialText } from '../../domain/marks/imperial';
+import type { Mark } from '../../domain/marks/types';
+import { findRequirement, type Requirement } from '../../domain/scorecard/findRequirement';
+import { getRaceDistanceM } from '../../domain/scoring/scoreMark';
+import { getTimeAt, LAP_DISTANCES_M } from '../../domain/scoring/splits';
+import { isBeyondWorldRecord } from '../../domain/scoring/worldRecord';
+import { useDraft } from '../../hooks/useDraft';
+import { useProfile } from '../../hooks/useProfile';
+import { useOpenSheet } from '../../hooks/useSheet';
+import { formatRowName } from '../../i18n/formatEquipment';
+import { joinDetails } from '../../i18n/formatText';
+import { radii, spacing } from '../../theme/tokens';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Fill } from '../common/Layout';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { RacePlan } from '../reverse/RacePlan';
+import { Sheet } from '../sheets/Sheet';
+
+const OUTCOME_STYLES = {
+  reached: { tone: 'positive', icon: 'checkmark-circle' },
+  'any-mark': { tone: 'positive', icon: 'flag' },
+  unrealistic: { tone: 'negative', icon: 'alert-circle' },
+  unreachable: { tone: 'negative', icon: 'alert-circle' },
+} as const;
+
+const Banner = styled(Card)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.md}px;
+  margin-top: ${spacing.xs}px;
+  padding: ${spacing.xs}px ${spacing.md}px;
+  border-radius: ${radii.md}px;
+`;
+
+type MarkBannerProps = { event: CombinedEvent; requirement: Requirement; mark: Mark };
+
+function MarkBanner({ event, requirement, mark }: MarkBannerProps) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const units = useProfile((profile) => profile.units);
+  const { parameters, isHandTimed, points, targetTotal } = requirement;
+  const { discipline } = parameters;
+  const markText = formatMark(mark, discipline.kind, isHandTimed);
+  const race =
+    discipline.group === 'distance'
+      ? { time: mark, distanceM: getRaceDistanceM(parameters) }
+      : null;
+
+  function getDetail(): string {
+    if (isBeyondWorldRecord(mark, parameters, event.sex, isHandTimed))
+      return t('reverse.beyondRecord');
+    if (!race)
+      return joinDetails(formatRowName(parameters), findImperialText({ mark }, discipline, units));
+    return t('calculator.banner.lap', {
+      time: formatTime(getTimeAt(LAP_DISTANCES_M[event.venue], race)),
+    });
+  }
+
+  const banner = (
+    <Banner testID="requirement" $tone="accent" accessible={!race}>
+      <Icon name="flag" color="accentText" />
+      <Fill>
+        <Text>
+          <Trans
+            i18nKey={`calculator.banner.${discipline.kind}`}
+            values={{ mark: markText, targetTotal }}
+            components={{ mark: <Text weight="bold" color="accentText" /> }}
+          />
+        </Text>
+        <Text variant="caption" color="muted">
+          {joinDetails(t('marks.points', { count: points }), getDetail())}
+        </Text>
+      </Fill>
+      {race && <Icon name="chevron-forward" size={18} color="muted" />}
+    </Banner>
+  );
+  if (!race) return banner;
+
+  const splitsSheet = (
+    <Sheet
+      title={t('calculator.banner.splitsTitle', {
+        discipline: formatRowName(parameters),
+        mark: markText,
+      })}
+    >
+      <RacePlan race={race} venue={event.venue} />
+    </Sheet>
+  );
+  return (
+    <Touchable
+      accessibilityHint={t('calculator.banner.splitsHint')}
+      onPress={() => openSheet(splitsSheet)}
+    >
+      {banner}
+    </Touchable>
+  );
+}
+
+/** States what the one blank row needs for the target total; renders nothing otherwise. */
+export const RequirementBanner = memo(function RequirementBanner({
+  event,
+}: {
+  event: CombinedEvent;
+}) {
+  const { t } = useTranslation();
+  const { draft, summary } = useDraft(event);
+  const requirement = findRequirement(draft, summary);
+  if (!requirement) return null;
+
+  const { outcome, targetTotal, points, parameters } = requirement;
+  if (outcome.kind === 'mark') {
+    return <MarkBanner event={event} requirement={requirement} mark={outcome.mark} />;
+  }
+
+  const { tone, icon } = OUTCOME_STYLES[outcome.kind];
+  const values = { targetTotal, points, discipline: formatRowName(parameters) };
+  return (
+    <Banner testID="requirement" $tone={tone} accessible>
+      <Icon name={icon} color={tone} />
+      <Fill>
+        <Text weight="bold">{t(`calculator.banner.${outcome.kind}.title`, values)}</Text>
+        <Text variant="caption" color="muted">
+          {t(`calculator.banner.${outcome.kind}.message`, values)}
+        </Text>
+      </Fill>
+    </Banner>
+  );
+});

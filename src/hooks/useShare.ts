@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import type { TextFile } from '../services/Sharing';
+import { useServices } from './useServices';
+import { useShowToast } from './useShowToast';
+
+/** Wraps the sharing service, and reports a failure in a toast. */
+export function useShare() {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const showToast = useShowToast();
+  const showFailure = () => showToast({ message: t('common.shareFailed'), isError: true });
+
+  return {
+    shareText: (text: string) => void sharing.shareText(text).catch(showFailure),
+    shareFile: (file: TextFile) => void sharing.shareFile(file).catch(showFailure),
+  };
+}

@@ -1,0 +1,5 @@
+import { useStores } from './useStores';
+
+export function useShowToast() {
+  return useStores().toast.showToast;
+}

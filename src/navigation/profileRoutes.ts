@@ -1,0 +1,3 @@
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+
+export const profileRoutes = { Profile: ProfileScreen };

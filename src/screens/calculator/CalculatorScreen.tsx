@@ -1,0 +1,93 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CalculatorMenuSheet } from '../../components/calculator/CalculatorMenuSheet';
+import { ScorecardControls } from '../../components/calculator/ScorecardControls';
+import { ScorecardKeypad } from '../../components/calculator/ScorecardKeypad';
+import { ScorecardTable } from '../../components/calculator/ScorecardTable';
+import { StatsSheet } from '../../components/calculator/StatsSheet';
+import { TotalSummary } from '../../components/calculator/TotalSummary';
+import { useMastersAgePrompt } from '../../components/calculator/useMastersAgePrompt';
+import { useScorecardEntry } from '../../components/calculator/useScorecardEntry';
+import { Button } from '../../components/common/Button';
+import { Inset } from '../../components/common/Layout';
+import { Screen } from '../../components/common/Screen';
+import type { HeaderAction } from '../../components/common/ScreenHeader';
+import { RequirementBanner } from '../../components/targets/RequirementBanner';
+import { getEvent } from '../../data/events';
+import { findFirstBlankIndex } from '../../domain/marks/entryState';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useRecentEvent } from '../../hooks/useRecentEvent';
+import { useOpenSheet } from '../../hooks/useSheet';
+import { formatEventDivision } from '../../i18n/formatText';
+
+export function CalculatorScreen({ route }: StaticScreenProps<{ eventId: string }>) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const isShortScreen = useIsShortScreen();
+  const event = getEvent(route.params.eventId);
+  const scorecardEntry = useScorecardEntry(event);
+  const { summary, mode, entryRows, isKeypadVisible, selectRow, selectMode } = scorecardEntry;
+  const { commitInput } = scorecardEntry.markEntry;
+  useRecentEvent(event.id);
+  useMastersAgePrompt(event, scorecardEntry);
+
+  const actions = useMemo((): HeaderAction[] => {
+    const menuSheet = (
+      <CalculatorMenuSheet event={event} onDraftReplace={(draft) => selectMode('results', draft)} />
+    );
+    return [
+      {
+        testID: 'calculator-stats',
+        icon: 'stats-chart-outline',
+        label: t('calculator.stats.title'),
+        onPress: () => {
+          commitInput();
+          openSheet(<StatsSheet event={event} />);
+        },
+      },
+      {
+        testID: 'calculator-menu',
+        icon: 'ellipsis-horizontal',
+        label: t('common.more'),
+        onPress: () => {
+          commitInput();
+          openSheet(menuSheet);
+        },
+      },
+    ];
+  }, [commitInput, event, openSheet, selectMode, t]);
+
+  return (
+    <Screen
+      title={event.name}
+      subtitle={formatEventDivision(event)}
+      actions={actions}
+      isScrollable={false}
+      keypad={isKeypadVisible && <ScorecardKeypad scorecardEntry={scorecardEntry} />}
+      footer={
+        !isKeypadVisible && (
+          <Button
+            testID="keypad-show"
+            variant="secondary"
+            icon="keypad"
+            isCompact
+            label={t('marks.keypad.show')}
+            onPress={() => selectRow(findFirstBlankIndex(entryRows) ?? 0)}
+          />
+        )
+      }
+    >
+      <Inset $gap="xs">
+        <TotalSummary
+          event={event}
+          summary={summary}
+          isCompact={isShortScreen && isKeypadVisible}
+        />
+        {mode === 'results' && <RequirementBanner event={event} />}
+        <ScorecardControls event={event} mode={mode} onModeChange={selectMode} />
+      </Inset>
+      <ScorecardTable event={event} scorecardEntry={scorecardEntry} />
+    </Screen>
+  );
+}

@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/common/Chip';
+import { ChipGroup } from '../../components/common/ChipGroup';
+import { ChipRow } from '../../components/common/ChipRow';
+import { Stack } from '../../components/common/Layout';
+import { Screen } from '../../components/common/Screen';
+import { EventPickerSheet } from '../../components/events/EventPickerSheet';
+import { PickerButton } from '../../components/forms/PickerField';
+import { AgeGradingChip } from '../../components/grading/AgeGradingChip';
+import { useEnableAgeGrading } from '../../components/grading/useEnableAgeGrading';
+import { Keypad } from '../../components/keypad/Keypad';
+import { createClearKey } from '../../components/keypad/keys';
+import { useDigitInput } from '../../components/keypad/useDigitInput';
+import { ReverseResult } from '../../components/reverse/ReverseResult';
+import { getEvent } from '../../data/events';
+import { resolveScoringParameters } from '../../data/resolveScoringParameters';
+import { findDefaultAgeGrading } from '../../data/scorecards';
+import type { CombinedEvent } from '../../domain/events/types';
+import { getElement } from '../../domain/lists';
+import { getMainEventId } from '../../domain/profile';
+import { useCollection } from '../../hooks/useCollection';
+import { useOpenSheet } from '../../hooks/useSheet';
+import { useToday } from '../../hooks/useToday';
+import { formatRowName } from '../../i18n/formatEquipment';
+import { formatEventTitle } from '../../i18n/formatText';
+
+const MAX_POINTS_LENGTH = 4;
+
+export function ReverseScreen() {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const profile = useCollection('profile');
+  const today = useToday();
+  const [event, setEvent] = useState(() => getEvent(getMainEventId(profile)));
+  const [ageGrading, setAgeGrading] = useState(() => findDefaultAgeGrading(event, profile, today));
+  const [rowIndex, setRowIndex] = useState(0);
+  const [isHandTimed, setIsHandTimed] = useState(false);
+  const [isEditing, setIsEditing] = useState(true);
+  const pointsInput = useDigitInput('', MAX_POINTS_LENGTH);
+  const enableAgeGrading = useEnableAgeGrading(setAgeGrading);
+
+  const rowParameters = resolveScoringParameters(event, ageGrading);
+  const parameters = getElement(rowParameters, rowIndex);
+
+  function selectRow(index: number) {
+    setRowIndex(index);
+    pointsInput.selectText();
+  }
+
+  function selectEvent(nextEvent: CombinedEvent) {
+    setEvent(nextEvent);
+    selectRow(0);
+    setAgeGrading(null);
+    if (nextEvent.category === 'masters') enableAgeGrading(nextEvent, today);
+  }
+
+  function editPoints() {
+    pointsInput.selectText();
+    setIsEditing(true);
+  }
+
+  const keypad = (
+    <Keypad
+      onCharacter={pointsInput.typeDigit}
+      onBackspace={pointsInput.deleteDigit}
+      onEnter={() => setIsEditing(false)}
+      enterText={t('common.done')}
+      sideKey={createClearKey(pointsInput.clearText)}
+    />
+  );
+
+  return (
+    <Screen title={t('reverse.title')} keypad={isEditing && keypad}>
+      <Stack $gap="xs">
+        <PickerButton
+          testID="reverse-event"
+          label={t('reverse.event')}
+          valueText={formatEventTitle(event)}
+          onPress={() => openSheet(<EventPickerSheet onSelect={selectEvent} />)}
+        />
+        <Stack>
+          <ChipGroup
+            key={event.id}
+            label={t('calculator.columns.discipline')}
+            options={rowParameters.map((row, value) => ({
+              value,
+              label: formatRowName(row),
+              testID: `discipline-${row.discipline.id}`,
+            }))}
+            value={rowIndex}
+            onChange={selectRow}
+          />
+          <ChipRow>
+            <AgeGradingChip
+              event={event}
+              date={today}
+              value={ageGrading}
+              onChange={setAgeGrading}
+            />
+            {parameters.discipline.kind === 'track' && (
+              <Chip
+                testID="hand-time"
+                role="switch"
+                label={t('calculator.timing.chip')}
+                isSelected={isHandTimed}
+                onPress={() => setIsHandTimed(!isHandTimed)}
+              />
+            )}
+          </ChipRow>
+        </Stack>
+      </Stack>
+      <ReverseResult
+        event={event}
+        parameters={parameters}
+        isHandTimed={isHandTimed}
+        pointsText={pointsInput.text}
+        isEditing={isEditing}
+        onPress={editPoints}
+      />
+    </Screen>
+  );
+}

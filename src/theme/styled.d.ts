@@ -1,0 +1,9 @@
+import 'styled-components/native';
+import type { Theme } from './colors';
+
+declare module 'styled-components/native' {
+  export interface DefaultTheme {
+    scheme: Theme['scheme'];
+    colors: Theme['colors'];
+  }
+}
