@@ -1,0 +1,25 @@
+import { DECATHLON_KEYS, FIRST_NINE_DECATHLON_KEYS } from '../test/keys';
+import { expect, test } from './fixtures';
+
+test.beforeEach(async ({ app }) => {
+  await app.launch();
+  await app.press('home-tile-calculators', 'event-decathlon-men');
+});
+
+test('keeps a decathlon entered in 38 taps after a reload', async ({ app, page }) => {
+  await app.pressKeys(DECATHLON_KEYS);
+  await expect(app.getElement('total-points')).toHaveText('9126');
+
+  await page.reload();
+  await app.press('home-resume');
+
+  await expect(app.getElement('total-points')).toHaveText('9126');
+});
+
+test('keeps the active row in view on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  await app.pressKeys(FIRST_NINE_DECATHLON_KEYS);
+
+  await expect(app.getElement('row-1500m')).toBeInViewport({ ratio: 1 });
+});

@@ -1,0 +1,60 @@
+import { render } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { App } from '../App';
+import { serializeData } from '../dev/sampleData/serializeData';
+import { DEFAULT_PROFILE } from '../src/domain/profile';
+import { collections } from '../src/storage/collections';
+import { parseEnvelope } from '../src/storage/envelope';
+import { getCollectionKey } from '../src/storage/keys';
+import { advanceTime, performAction, press } from './actions';
+import { createFakeServices } from './fakes/createFakeServices';
+
+function captureAppStateListeners() {
+  const listeners = new Set();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return listeners;
+}
+
+/** Renders the app on Home. `profile` overrides profile fields; `data` fills other collections. */
+export async function renderApp({ profile = {}, data = {}, services = createFakeServices() } = {}) {
+  const { items } = services.keyValueStore;
+  const storedProfile = { ...DEFAULT_PROFILE, isOnboarded: true, ...profile };
+  serializeData({ profile: storedProfile, ...data }).forEach(([key, text]) => items.set(key, text));
+
+  const appStateListeners = captureAppStateListeners();
+  let view = render(<App services={services} />);
+  await advanceTime(0);
+
+  return {
+    services,
+
+    /** Kills and relaunches the app: anything it writes while unmounting is discarded. */
+    async restart() {
+      const itemsAtKill = [...items];
+      await performAction(view.unmount);
+      items.clear();
+      itemsAtKill.forEach(([key, text]) => items.set(key, text));
+      view = render(<App services={services} />);
+      await advanceTime(0);
+    },
+
+    setAppState: (status) =>
+      performAction(() => [...appStateListeners].forEach((listener) => listener(status))),
+
+    async pickDate(fieldTestId, date) {
+      await press(fieldTestId);
+      await performAction(() => services.datePicker.openDialog.mock.lastCall[0].onChange(date));
+    },
+
+    /** Returns the collection as the next launch would read it; throws if it is invalid. */
+    readStored(name) {
+      const text = items.get(getCollectionKey(name));
+      return text
+        ? parseEnvelope(collections[name], JSON.parse(text))
+        : collections[name].emptyValue;
+    },
+  };
+}
