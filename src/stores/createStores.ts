@@ -2,6 +2,7 @@ import { t } from '../i18n';
 import type { Services } from '../services/Services';
 import { createPersistence } from './createPersistence';
 import { createSheetStore } from './createSheetStore';
+import { createTimerClock } from './createTimerClock';
 import { createToastStore } from './createToastStore';
 
 export function createStores(services: Services) {
@@ -12,7 +13,12 @@ export function createStores(services: Services) {
       isError: true,
     }),
   );
-  return { ...persistence, toast, sheets: createSheetStore() };
+  return {
+    ...persistence,
+    toast,
+    sheets: createSheetStore(),
+    timerClock: createTimerClock(services.clock),
+  };
 }
 
 export type Stores = ReturnType<typeof createStores>;

@@ -1,0 +1,8 @@
+import type { Circuit } from '../../domain/timers/types';
+import { useStartPlan } from './useStartPlan';
+
+/** Returns a function that starts the circuit timer with `circuit` and navigates to it. */
+export function useStartCircuit(): (circuit: Circuit & { name: string }) => void {
+  const startPlan = useStartPlan();
+  return ({ name, rounds, stations }) => startPlan({ kind: 'circuit', name, rounds, stations });
+}
