@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins';
+import { version } from './package.json';
 
 const DARK_BACKGROUND = '#050505';
 const STORAGE_SIZE_PROPERTY = 'AsyncStorage_db_size_in_MB';
@@ -10,12 +11,15 @@ const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 const config: ExpoConfig = {
   name: 'Tallymark',
   slug: 'tallymark',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.tallymark' },
+  ios: {
+    bundleIdentifier: 'app.tallymark',
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
   android: {
     package: 'app.tallymark',
     allowBackup: false,

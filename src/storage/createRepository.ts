@@ -1,7 +1,8 @@
-import type { KeyValueStore } from '../services/KeyValueStore';
+import type { TransactionalStore } from './createTransactionalStore';
 import type { Collection } from './defineCollection';
-import { createEnvelope, NewerVersionError, parseEnvelope } from './envelope';
-import { getCollectionKey, getRecoveryKey } from './keys';
+import { NewerVersionError, parseEnvelope, serializeEnvelope } from './envelope';
+import { getCollectionKey } from './keys';
+import { findUnusedRecoveryKey } from './recovery';
 
 /** Android writes a value over about 2 MB and then cannot read it. */
 export const MAX_VALUE_BYTES = 1_900_000;
@@ -9,45 +10,50 @@ export const MAX_VALUE_BYTES = 1_900_000;
 export type ReadError = 'corrupt' | 'read-failed' | 'newer-version';
 export type WriteError = 'write-failed' | 'too-large';
 
-/** Reads and writes one collection. Neither method rejects. */
+/** Reads and writes one collection. No method rejects. */
 export type Repository<T> = {
   read: () => Promise<{ value: T; error: ReadError | null }>;
   write: (value: T) => Promise<WriteError | null>;
+  /** Returns the stored text that failed to parse, until it is copied to a recovery key. */
+  getUnparsedText: () => string | null;
+  /** Call after the stored value has been replaced or removed without `write`. */
+  clearUnparsedText: () => void;
 };
+
+export function exceedsValueLimit(text: string): boolean {
+  return new TextEncoder().encode(text).length > MAX_VALUE_BYTES;
+}
 
 export function createRepository<T>(
   name: string,
   collection: Collection<T>,
-  keyValueStore: KeyValueStore,
+  store: TransactionalStore,
 ): Repository<T> {
   const key = getCollectionKey(name);
-  /** The stored text that failed to parse, until it is copied to a recovery key. */
-  let corruptText: string | null = null;
+  let unparsedText: string | null = null;
 
   function parseText(text: string): { value: T; error: ReadError | null } {
     try {
       return { value: parseEnvelope(collection, JSON.parse(text)), error: null };
     } catch (error) {
-      if (error instanceof NewerVersionError) {
-        return { value: collection.emptyValue, error: 'newer-version' };
-      }
-      corruptText = text;
-      return { value: collection.emptyValue, error: 'corrupt' };
+      unparsedText = text;
+      return {
+        value: collection.emptyValue,
+        error: error instanceof NewerVersionError ? 'newer-version' : 'corrupt',
+      };
     }
   }
 
   async function copyToRecoveryKey(text: string) {
-    const usedKeys = await keyValueStore.getAllKeys();
-    let index = 0;
-    while (usedKeys.includes(getRecoveryKey(name, index))) index += 1;
-    await keyValueStore.setItem(getRecoveryKey(name, index), text);
+    const usedKeys = new Set(await store.getAllKeys());
+    await store.setItem(findUnusedRecoveryKey(name, usedKeys), text);
   }
 
   return {
     async read() {
       try {
-        const text = await keyValueStore.getItem(key);
-        corruptText = null;
+        const text = await store.getItem(key);
+        unparsedText = null;
         return text === null ? { value: collection.emptyValue, error: null } : parseText(text);
       } catch {
         return { value: collection.emptyValue, error: 'read-failed' };
@@ -55,16 +61,22 @@ export function createRepository<T>(
     },
 
     async write(value) {
-      const text = JSON.stringify(createEnvelope(collection, value));
-      if (new TextEncoder().encode(text).length > MAX_VALUE_BYTES) return 'too-large';
       try {
-        if (corruptText !== null) await copyToRecoveryKey(corruptText);
-        corruptText = null;
-        await keyValueStore.setItem(key, text);
+        const text = serializeEnvelope(collection, value);
+        if (exceedsValueLimit(text)) return 'too-large';
+        if (unparsedText !== null) await copyToRecoveryKey(unparsedText);
+        unparsedText = null;
+        await store.setItem(key, text);
         return null;
       } catch {
         return 'write-failed';
       }
+    },
+
+    getUnparsedText: () => unparsedText,
+
+    clearUnparsedText() {
+      unparsedText = null;
     },
   };
 }

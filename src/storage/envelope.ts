@@ -15,6 +15,10 @@ export function createEnvelope<T>(collection: Collection<T>, data: T): Envelope 
   return { version: getSchemaVersion(collection), data };
 }
 
+export function serializeEnvelope<T>(collection: Collection<T>, data: T): string {
+  return JSON.stringify(createEnvelope(collection, data));
+}
+
 /** Migrates and validates `envelope`. Throws `NewerVersionError` or `ValiError`. */
 export function parseEnvelope<T>(collection: Collection<T>, envelope: unknown): T {
   const { version, data } = v.parse(envelopeSchema, envelope);

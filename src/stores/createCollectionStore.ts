@@ -12,10 +12,21 @@ export type CollectionState<T> = {
 export type CollectionStore<T> = Omit<StoreApi<CollectionState<T>>, 'setState'> & {
   /** Changes the value in memory and schedules a write. Returns false if it is read-only. */
   update: (getNextValue: (value: T) => T) => boolean;
+};
+
+/** Adds the methods that only `createPersistence` calls. It serializes `load` and `flush`. */
+export type ManagedCollectionStore<T> = CollectionStore<T> & {
   /** Reads the stored value, unless an earlier read has succeeded. */
   load: () => Promise<void>;
   /** Writes the value if it has changed since the last successful write. */
   flush: () => Promise<void>;
+  /** Adopts `storedValue`, which storage already holds, and drops unsaved changes and errors. */
+  reset: (storedValue: T) => void;
+  /** Clears a `corrupt` error and schedules the write that moves the text to a recovery key. */
+  dismissCorruptError: () => void;
+  /** Returns the value as of the last successful read or write. */
+  getSavedValue: () => T;
+  getUnparsedText: () => string | null;
 };
 
 type Listeners = { onChange: () => void; onReadOnlyUpdate: () => void };
@@ -29,39 +40,20 @@ export function createCollectionStore<T>(
   { emptyValue, mergeUnsaved }: Collection<T>,
   repository: Repository<T>,
   { onChange, onReadOnlyUpdate }: Listeners,
-): CollectionStore<T> {
+): ManagedCollectionStore<T> {
   const { setState, ...store } = createStore<CollectionState<T>>(() => ({
     value: emptyValue,
     isLoaded: false,
     readError: null,
     writeError: null,
   }));
+  let savedValue = emptyValue;
   let hasUnsavedChanges = false;
-  let queue = Promise.resolve();
 
-  function enqueue(operation: () => Promise<void>): Promise<void> {
-    queue = queue.then(operation);
-    return queue;
-  }
-
-  async function readValue() {
-    if (!isReadOnly(store.getState())) return;
-
-    const { value: storedValue, error } = await repository.read();
-    const value =
-      hasUnsavedChanges && mergeUnsaved
-        ? mergeUnsaved(storedValue, store.getState().value)
-        : storedValue;
-    setState({ value, isLoaded: true, readError: error });
-  }
-
-  async function writeValue() {
-    if (!hasUnsavedChanges || isReadOnly(store.getState())) return;
-
-    hasUnsavedChanges = false;
-    const writeError = await repository.write(store.getState().value);
-    if (writeError) hasUnsavedChanges = true;
-    if (writeError !== store.getState().writeError) setState({ writeError });
+  function applyChange(changes: Partial<CollectionState<T>>) {
+    hasUnsavedChanges = true;
+    onChange();
+    setState(changes);
   }
 
   function update(getNextValue: (value: T) => T): boolean {
@@ -72,13 +64,52 @@ export function createCollectionStore<T>(
     }
 
     const value = getNextValue(state.value);
-    if (value !== state.value) {
-      hasUnsavedChanges = true;
-      setState({ value });
-      onChange();
-    }
+    if (value !== state.value) applyChange({ value });
     return true;
   }
 
-  return { ...store, update, load: () => enqueue(readValue), flush: () => enqueue(writeValue) };
+  async function load() {
+    if (!isReadOnly(store.getState())) return;
+
+    const { value: storedValue, error } = await repository.read();
+    savedValue = storedValue;
+    const value =
+      hasUnsavedChanges && mergeUnsaved
+        ? mergeUnsaved(storedValue, store.getState().value)
+        : storedValue;
+    setState({ value, isLoaded: true, readError: error });
+  }
+
+  async function flush() {
+    const state = store.getState();
+    if (!hasUnsavedChanges || isReadOnly(state)) return;
+
+    hasUnsavedChanges = false;
+    const writeError = await repository.write(state.value);
+    if (writeError) hasUnsavedChanges = true;
+    else savedValue = state.value;
+    if (writeError !== state.writeError) setState({ writeError });
+  }
+
+  function reset(storedValue: T) {
+    savedValue = storedValue;
+    hasUnsavedChanges = false;
+    repository.clearUnparsedText();
+    setState({ value: storedValue, isLoaded: true, readError: null, writeError: null });
+  }
+
+  function dismissCorruptError() {
+    if (store.getState().readError === 'corrupt') applyChange({ readError: null });
+  }
+
+  return {
+    ...store,
+    update,
+    load,
+    flush,
+    reset,
+    dismissCorruptError,
+    getSavedValue: () => savedValue,
+    getUnparsedText: repository.getUnparsedText,
+  };
 }

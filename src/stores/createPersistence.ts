@@ -1,31 +1,26 @@
-import isEqual from 'lodash/isEqual';
-import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '../services/KeyValueStore';
-import {
-  COLLECTION_NAMES,
-  collections,
-  type CollectionName,
-  type CollectionValues,
-} from '../storage/collections';
-import { createRepository, type ReadError, type WriteError } from '../storage/createRepository';
-import { createCollectionStore, type CollectionStore } from './createCollectionStore';
+import type { Snapshot } from '../storage/backup/Backup';
+import { COLLECTION_NAMES, collections, type CollectionName } from '../storage/collections';
+import { createRepository } from '../storage/createRepository';
+import { createTransactionalStore } from '../storage/createTransactionalStore';
+import type { CollectionStores, ManagedCollectionStores } from './CollectionStores';
+import { createBackupOperations } from './createBackupOperations';
+import { createCollectionStore } from './createCollectionStore';
+import { createStorageErrorStore } from './createStorageErrorStore';
+import { createTaskQueue } from './createTaskQueue';
 
-export type CollectionStores = {
-  [Name in CollectionName]: CollectionStore<CollectionValues[Name]>;
-};
-
-export type StorageError = { collectionName: CollectionName; error: ReadError | WriteError };
-
-/** Creates one store per collection, and the operations that span all of them. */
+/** Creates one store per collection, and runs all storage access through one queue. */
 export function createPersistence(
   keyValueStore: KeyValueStore,
   onReadOnlyUpdate: (name: CollectionName) => void,
 ) {
+  const storage = createTransactionalStore(keyValueStore);
+  const enqueueTask = createTaskQueue();
   let flushTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function createNamedStore<Name extends CollectionName>(name: Name) {
     const collection = collections[name];
-    return createCollectionStore(collection, createRepository(name, collection, keyValueStore), {
+    return createCollectionStore(collection, createRepository(name, collection, storage), {
       onChange: scheduleFlush,
       onReadOnlyUpdate: () => onReadOnlyUpdate(name),
     });
@@ -33,22 +28,8 @@ export function createPersistence(
 
   const stores = Object.fromEntries(
     COLLECTION_NAMES.map((name) => [name, createNamedStore(name)]),
-  ) as CollectionStores;
-
-  const errorStore = createStore(() => ({ errors: [] as StorageError[], isDismissed: false }));
-
-  function collectErrors() {
-    const errors = COLLECTION_NAMES.flatMap((collectionName) => {
-      const { readError, writeError } = stores[collectionName].getState();
-      const error = writeError ?? readError;
-      return error ? [{ collectionName, error }] : [];
-    });
-    if (!isEqual(errors, errorStore.getState().errors)) {
-      errorStore.setState({ errors, isDismissed: false });
-    }
-  }
-
-  COLLECTION_NAMES.forEach((name) => stores[name].subscribe(collectErrors));
+  ) as ManagedCollectionStores;
+  const backupOperations = createBackupOperations(stores, storage);
 
   async function flushAll() {
     clearTimeout(flushTimeout);
@@ -58,14 +39,38 @@ export function createPersistence(
   /** Defers serialization to a later task, so that it never delays the key press that caused it. */
   function scheduleFlush() {
     clearTimeout(flushTimeout);
-    flushTimeout = setTimeout(() => void flushAll(), 0);
+    flushTimeout = setTimeout(() => void enqueueTask(flushAll), 0);
   }
 
   /** Reads every collection that is not loaded, then writes every unsaved change. */
-  async function synchronize() {
-    await Promise.all(COLLECTION_NAMES.map((name) => stores[name].load()));
-    await flushAll();
+  function synchronize(): Promise<void> {
+    return enqueueTask(async () => {
+      await Promise.all(COLLECTION_NAMES.map((name) => stores[name].load()));
+      await flushAll();
+    });
   }
 
-  return { collections: stores, storageErrors: errorStore, synchronize };
+  async function createSnapshot(): Promise<Snapshot> {
+    await synchronize();
+    return enqueueTask(backupOperations.createSnapshot);
+  }
+
+  async function restoreSnapshot(snapshot: Snapshot) {
+    await synchronize();
+    await enqueueTask(() => backupOperations.restoreSnapshot(snapshot));
+  }
+
+  function dismissCorruptErrors() {
+    COLLECTION_NAMES.forEach((name) => stores[name].dismissCorruptError());
+  }
+
+  return {
+    collections: stores as CollectionStores,
+    storageErrors: createStorageErrorStore(stores),
+    synchronize,
+    dismissCorruptErrors,
+    createSnapshot,
+    restoreSnapshot,
+    deleteAllData: () => enqueueTask(backupOperations.deleteAllData),
+  };
 }

@@ -1,11 +1,19 @@
-/** An in-memory `KeyValueStore`. Each method named in `failingMethods` rejects. */
+/**
+ * An in-memory `KeyValueStore`. A call rejects if its method is in `failingMethods`, its key is in
+ * `failingKeys`, or it exceeds the limit set by `failAfterCalls`.
+ */
 export function createMemoryKeyValueStore(initialItems = []) {
   const items = new Map<string, string>(initialItems);
   const failingMethods = new Set<string>();
+  const failingKeys = new Set<string>();
+  let remainingCallCount = Infinity;
 
   function createMethod(name, implementation) {
     return async (...args) => {
-      if (failingMethods.has(name)) throw new Error(`${name} failed`);
+      remainingCallCount -= 1;
+      if (failingMethods.has(name) || failingKeys.has(args[0]) || remainingCallCount < 0) {
+        throw new Error(`${name} failed`);
+      }
       return implementation(...args);
     };
   }
@@ -13,6 +21,15 @@ export function createMemoryKeyValueStore(initialItems = []) {
   return {
     items,
     failingMethods,
+    failingKeys,
+    failAfterCalls(callCount) {
+      remainingCallCount = callCount;
+    },
+    clearFailures() {
+      failingMethods.clear();
+      failingKeys.clear();
+      remainingCallCount = Infinity;
+    },
     getItem: createMethod('getItem', (key) => items.get(key) ?? null),
     setItem: createMethod('setItem', (key, value) => void items.set(key, value)),
     removeItem: createMethod('removeItem', (key) => void items.delete(key)),

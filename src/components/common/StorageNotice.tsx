@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useStores';
+import { getAffectedNames } from '../../stores/createStorageErrorStore';
 import { spacing } from '../../theme/tokens';
+import { formatPartNames } from '../backup/formatPartNames';
 import { Inset } from './Layout';
 import { Notice } from './Notice';
 
 const ERRORS_BY_PRIORITY = ['too-large', 'write-failed', 'read-failed', 'newer-version', 'corrupt'];
-const MAX_LISTED_NAME_COUNT = 3;
 
 const Container = styled(Inset)`
   padding-bottom: ${spacing.sm}px;
@@ -17,21 +18,16 @@ const Container = styled(Inset)`
 /** Displays the most urgent storage error. Only the notice of a corrupt value can be dismissed. */
 export function StorageNotice() {
   const { t } = useTranslation();
-  const { storageErrors, synchronize } = useStores();
-  const { errors, isDismissed } = useStore(storageErrors);
+  const { storageErrors, synchronize, dismissCorruptErrors } = useStores();
+  const { errors } = useStore(storageErrors);
 
   const error = minBy(errors, (candidate) => ERRORS_BY_PRIORITY.indexOf(candidate.error))?.error;
-  if (!error || isDismissed) return null;
+  if (!error) return null;
 
-  const names = errors
-    .filter((candidate) => candidate.error === error)
-    .map(({ collectionName }) => t(`collections.${collectionName}`));
+  const names = formatPartNames(getAffectedNames(errors, error));
   const action =
     error === 'corrupt'
-      ? {
-          label: t('storage.dismiss'),
-          onPress: () => storageErrors.setState({ isDismissed: true }),
-        }
+      ? { label: t('storage.dismiss'), onPress: dismissCorruptErrors }
       : { label: t('common.retry'), onPress: () => void synchronize() };
 
   return (
@@ -39,9 +35,7 @@ export function StorageNotice() {
       <Notice
         testID="storage-notice"
         severity="error"
-        message={t(`storage.errors.${error}`, {
-          names: names.length > MAX_LISTED_NAME_COUNT ? t('storage.yourData') : names.join(', '),
-        })}
+        message={t(`storage.errors.${error}`, { names })}
         action={action}
       />
     </Container>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { BackupSection } from '../../components/backup/BackupSection';
 import { Stack } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
 import { AthleteFields } from '../../components/profile/AthleteFields';
@@ -11,6 +12,7 @@ export function ProfileScreen() {
       <Stack $gap="lg">
         <AthleteFields />
         <PreferenceFields />
+        <BackupSection />
       </Stack>
     </Screen>
   );

@@ -1,0 +1,67 @@
+import noop from 'lodash/noop';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
+import { useCloseSheet } from '../../hooks/useSheet';
+import { useShowToast } from '../../hooks/useShowToast';
+import { useStores } from '../../hooks/useStores';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+import { Sheet } from '../sheets/Sheet';
+import { ExportFirstButton } from './ExportFirstButton';
+import { LastExportCard } from './LastExportCard';
+import { usePendingAction } from './usePendingAction';
+
+export function DeleteAllSheet() {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const { deleteAllData } = useStores();
+  const closeSheet = useCloseSheet();
+  const showToast = useShowToast();
+
+  const [isDeleting, startDeletion] = usePendingAction(async () => {
+    try {
+      await deleteAllData();
+    } catch {
+      showToast({ message: t('backup.delete.failed'), isError: true });
+      return;
+    }
+
+    closeSheet();
+    try {
+      await sharing.clearCachedFiles();
+      showToast({ message: t('backup.delete.done') });
+    } catch {
+      showToast({ message: t('backup.delete.cacheFailed'), isError: true });
+    }
+  });
+
+  return (
+    <Sheet
+      title={t('backup.delete.question')}
+      onDismiss={isDeleting ? noop : closeSheet}
+      footer={
+        <>
+          <ExportFirstButton disabled={isDeleting} />
+          <Button
+            testID="delete-all-confirm"
+            variant="destructive"
+            label={t(isDeleting ? 'backup.delete.pending' : 'backup.delete.confirm')}
+            disabled={isDeleting}
+            onPress={startDeletion}
+          />
+          <Button
+            testID="delete-all-cancel"
+            variant="link"
+            isCompact
+            label={t('common.cancel')}
+            disabled={isDeleting}
+            onPress={closeSheet}
+          />
+        </>
+      }
+    >
+      <Text color="muted">{t('backup.delete.message')}</Text>
+      <LastExportCard />
+    </Sheet>
+  );
+}

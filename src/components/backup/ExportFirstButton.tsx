@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { useOpenSheet } from '../../hooks/useSheet';
+import { Button } from '../common/Button';
+import { ExportSheet } from './ExportSheet';
+
+export function ExportFirstButton({ disabled }: { disabled: boolean }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  return (
+    <Button
+      testID="export-first"
+      variant="secondary"
+      icon="share-outline"
+      label={t('backup.export.first')}
+      disabled={disabled}
+      onPress={() => openSheet(<ExportSheet />)}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { toCalendarDate } from '../../domain/dates';
+import { useUpdateProfile } from '../../hooks/useProfile';
+import { useServices } from '../../hooks/useServices';
+import { useCloseSheet } from '../../hooks/useSheet';
+import { useShowToast } from '../../hooks/useShowToast';
+import { useStores } from '../../hooks/useStores';
+import { serializeBackup } from '../../storage/backup/serializeBackup';
+import { isReadOnly } from '../../stores/createCollectionStore';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { Sheet } from '../sheets/Sheet';
+import { ExportWarnings } from './ExportWarnings';
+import { formatPartNames } from './formatPartNames';
+import { PhoneCountTable } from './PhoneCountTable';
+import { usePendingAction } from './usePendingAction';
+
+export function ExportSheet() {
+  const { t } = useTranslation();
+  const { clock, sharing } = useServices();
+  const { collections, createSnapshot } = useStores();
+  const closeSheet = useCloseSheet();
+  const showToast = useShowToast();
+  const updateProfile = useUpdateProfile();
+
+  const [isExporting, startExport] = usePendingAction(async () => {
+    const snapshot = await createSnapshot();
+    const exportedAt = clock.getWallTimeMs();
+    try {
+      await sharing.shareFile({
+        name: `tallymark-${toCalendarDate(exportedAt)}.json`,
+        mimeType: 'application/json',
+        content: serializeBackup({ ...snapshot, exportedAt }),
+      });
+    } catch {
+      showToast({ message: t('backup.export.failed'), isError: true });
+      return;
+    }
+
+    if (!isReadOnly(collections.profile.getState())) updateProfile({ lastExportedAt: exportedAt });
+    if (snapshot.incomplete.length > 0) {
+      const names = formatPartNames(snapshot.incomplete);
+      showToast({ message: t('backup.incomplete', { names }), isError: true });
+    }
+    closeSheet();
+  });
+
+  return (
+    <Sheet
+      title={t('backup.export.title')}
+      subtitle={t('backup.export.subtitle')}
+      footer={
+        <Button
+          testID="export-confirm"
+          icon="share-outline"
+          label={t(isExporting ? 'backup.export.pending' : 'backup.export.confirm')}
+          disabled={isExporting}
+          onPress={startExport}
+        />
+      }
+    >
+      <Notice severity="warning" message={t('backup.export.privacy')} />
+      <ExportWarnings />
+      <PhoneCountTable />
+    </Sheet>
+  );
+}

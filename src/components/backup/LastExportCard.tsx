@@ -1,0 +1,33 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { parseCalendarDate } from '../../domain/dates';
+import { useProfile } from '../../hooks/useProfile';
+import { useToday } from '../../hooks/useToday';
+import { SummaryCard } from './SummaryCard';
+import { formatExportDate } from './formatExportDate';
+
+export function LastExportCard({ children }: { children?: ReactNode }) {
+  const { t } = useTranslation();
+  const lastExportedAt = useProfile((profile) => profile.lastExportedAt);
+  const today = useToday();
+
+  function formatElapsedDays(timestamp: number): string {
+    const dayCount = differenceInCalendarDays(parseCalendarDate(today), timestamp);
+    return t('backup.lastExport.daysAgo', { count: Math.max(dayCount, 0) });
+  }
+
+  const hasExported = lastExportedAt !== null;
+  return (
+    <SummaryCard
+      testID="last-export"
+      icon={hasExported ? 'shield-checkmark' : 'shield-outline'}
+      color={hasExported ? 'positive' : 'accentText'}
+      label={t('backup.lastExport.label')}
+      value={hasExported ? formatElapsedDays(lastExportedAt) : t('backup.lastExport.never')}
+      detail={hasExported ? formatExportDate(lastExportedAt) : undefined}
+    >
+      {children}
+    </SummaryCard>
+  );
+}
