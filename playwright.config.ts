@@ -36,6 +36,10 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: { executablePath, args: ['--disable-gpu'] },
   },
-  projects: [{ name: 'e2e', testMatch: '*.spec.ts' }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmarks', testMatch: 'benchmarks/*.bench.ts', timeout: 600_000 },
+    ...screenshotProjects,
+  ],
   webServer: { command: `sirv dev/dist --quiet --host 127.0.0.1 --port ${port}`, port },
 });
