@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import { clearEntries, hasEntries, hasTargets } from '../../domain/scorecard/editScorecard';
@@ -23,6 +24,7 @@ type CalculatorMenuSheetProps = {
 
 export function CalculatorMenuSheet({ event, onDraftReplace }: CalculatorMenuSheetProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const { shareText } = useShare();
@@ -71,6 +73,13 @@ export function CalculatorMenuSheet({ event, onDraftReplace }: CalculatorMenuShe
           icon: 'stopwatch-outline',
           title: t('calculator.timing.title'),
           onPress: () => openSheet(<HandTimingSheet event={event} />),
+        },
+        {
+          testID: 'menu-competitions',
+          icon: 'podium-outline',
+          title: t('competitions.title'),
+          subtitle: t('competitions.menuSubtitle'),
+          onPress: () => navigation.navigate('CompetitionList', { eventId: event.id }),
         },
         {
           testID: 'menu-about',

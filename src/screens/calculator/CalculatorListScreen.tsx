@@ -14,8 +14,24 @@ export function CalculatorListScreen() {
     navigation.navigate('Calculator', { eventId: id });
   }
 
+  function openCompetitions() {
+    Keyboard.dismiss();
+    navigation.navigate('CompetitionList');
+  }
+
   return (
-    <Screen title={t('events.title')} isScrollable={false}>
+    <Screen
+      title={t('events.title')}
+      actions={[
+        {
+          testID: 'open-competitions',
+          icon: 'podium-outline',
+          label: t('competitions.title'),
+          onPress: openCompetitions,
+        },
+      ]}
+      isScrollable={false}
+    >
       <EventList onSelect={openCalculator} />
     </Screen>
   );

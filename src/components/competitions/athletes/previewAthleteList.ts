@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+import { MAX_BIB_LENGTH } from '../../../domain/competition/bibs';
+import { getRemainingCapacity } from '../../../domain/competition/editCompetition';
+import { parseAthleteList, type ParsedLine } from '../../../domain/competition/parseAthleteList';
+import {
+  MAX_ATHLETE_COUNT,
+  type AthleteDetails,
+  type Competition,
+} from '../../../domain/competition/types';
+import { t } from '../../../i18n';
+import { MAX_NAME_LENGTH } from '../../forms/formSchemas';
+import { formatAthleteLimit } from '../formatCompetition';
+import { createAthleteFormSchema } from './athleteFormSchema';
+
+/** Allows 200 characters a line, so that a spreadsheet's other columns fit. */
+const MAX_TEXT_LENGTH = MAX_ATHLETE_COUNT * 200;
+
+export type ValidLine = { id: string; athlete: AthleteDetails };
+export type InvalidLine = { id: string; text: string; error: string };
+
+export type AthleteListPreview = {
+  validLines: ValidLine[];
+  invalidLines: InvalidLine[];
+  /** Set if the list as a whole is refused. */
+  error?: string;
+};
+
+function describeIssue(issue: v.BaseIssue<unknown>): string {
+  switch (v.getDotPath(issue)) {
+    case 'name':
+      return t('competitions.paste.errors.name', { maxLength: MAX_NAME_LENGTH });
+    case 'bib':
+      return t('competitions.paste.errors.bib', { maxLength: MAX_BIB_LENGTH });
+    default:
+      return t('competitions.paste.errors.age', { message: issue.message });
+  }
+}
+
+function validateLine(
+  { lineNumber, text, fields }: ParsedLine,
+  schema: ReturnType<typeof createAthleteFormSchema>,
+): ValidLine | InvalidLine {
+  const id = String(lineNumber);
+  const result = fields && v.safeParse(schema, fields);
+  if (result?.success) return { id, athlete: result.output };
+
+  const message = result
+    ? describeIssue(result.issues[0])
+    : t('competitions.paste.errors.ambiguous');
+  return { id, text, error: t('competitions.paste.lineError', { lineNumber, message }) };
+}
+
+/** Parses `text` and validates each line with the rules of the athlete form. */
+export function previewAthleteList(text: string, competition: Competition): AthleteListPreview {
+  const refuseList = (error: string) => ({ validLines: [], invalidLines: [], error });
+  if (text.length > MAX_TEXT_LENGTH) {
+    return refuseList(t('competitions.paste.tooLong', { max: MAX_ATHLETE_COUNT }));
+  }
+
+  const parsedLines = parseAthleteList(text, competition.editionId !== null);
+  if (parsedLines.length > getRemainingCapacity(competition)) {
+    return refuseList(formatAthleteLimit(competition));
+  }
+
+  const schema = createAthleteFormSchema(competition);
+  const lines = parsedLines.map((line) => validateLine(line, schema));
+  return {
+    validLines: lines.filter((line) => 'athlete' in line),
+    invalidLines: lines.filter((line) => 'error' in line),
+  };
+}
