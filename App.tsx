@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppThemeProvider } from './src/components/common/AppThemeProvider';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
+import { TimerEffects } from './src/components/timers/TimerEffects';
 import { usePersistence } from './src/hooks/usePersistence';
 import { ServicesContext } from './src/hooks/useServices';
 import { StoresContext } from './src/hooks/useStores';
@@ -35,6 +36,7 @@ export function App({ services, onReady }: AppProps) {
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>
+        <TimerEffects />
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>

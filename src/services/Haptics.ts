@@ -1,4 +1,6 @@
-export type HapticPattern = 'key' | 'success' | 'error';
+import type { CueKind } from '../domain/timers/audioCues';
+
+export type HapticPattern = 'key' | 'success' | 'error' | 'impact' | CueKind;
 
 export type Haptics = {
   vibrate: (pattern: HapticPattern) => void;

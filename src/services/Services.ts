@@ -1,6 +1,8 @@
+import type { Audio } from './Audio';
 import type { Clock } from './Clock';
 import type { DatePicker } from './DatePicker';
 import type { Haptics } from './Haptics';
+import type { KeepAwake } from './KeepAwake';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Locale } from './Locale';
 import type { Sharing } from './Sharing';
@@ -9,7 +11,9 @@ import type { Sharing } from './Sharing';
 export type Services = {
   keyValueStore: KeyValueStore;
   clock: Clock;
+  audio: Audio;
   haptics: Haptics;
+  keepAwake: KeepAwake;
   locale: Locale;
   sharing: Sharing;
   datePicker: DatePicker;

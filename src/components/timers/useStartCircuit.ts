@@ -1,5 +1,5 @@
 import type { Circuit } from '../../domain/timers/types';
-import { useStartPlan } from './useStartPlan';
+import { useStartPlan } from './intervals/useStartPlan';
 
 /** Returns a function that starts the circuit timer with `circuit` and navigates to it. */
 export function useStartCircuit(): (circuit: Circuit & { name: string }) => void {

@@ -24,3 +24,13 @@ export function parseDurationDigits(digits: string): number | null {
   const hasInvalidSeconds = fields.length > 1 && Number(fields.at(-1)) >= 60;
   return hasInvalidSeconds ? null : sumClockSeconds(fields);
 }
+
+/** Rounds `elapsedMs` down, as a clock does. */
+export function formatElapsedTime(elapsedMs: number): string {
+  return formatDuration(Math.floor(Math.max(0, elapsedMs) / 1000));
+}
+
+/** Rounds `remainingMs` up, so that 0:00 appears only when no time is left. */
+export function formatRemainingTime(remainingMs: number): string {
+  return formatDuration(Math.ceil(Math.max(0, remainingMs) / 1000));
+}

@@ -64,3 +64,8 @@ export function findPhase(plan: IntervalPlan, elapsedMs: number): Phase | null {
   }
   return null;
 }
+
+/** Returns the number of intervals or stations in a round of `plan`. */
+export function getItemCount(plan: IntervalPlan): number {
+  return plan.kind === 'repeat' ? plan.intervalsS.length : plan.stations.length;
+}

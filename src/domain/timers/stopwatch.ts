@@ -1,7 +1,7 @@
 import sum from 'lodash/sum';
 import { upsertRecord } from '../lists';
 import { formatTime } from '../marks/formatMark';
-import { createStoppedCheckpoint } from './checkpoint';
+import { createStoppedCheckpoint, isRunning } from './checkpoint';
 import type { LaneNumber, Stopwatch, StopwatchLane, StopwatchRun } from './types';
 
 export const MAX_RUN_COUNT = 30;
@@ -32,6 +32,15 @@ export function recordLap(lane: StopwatchLane, elapsedMs: number): StopwatchLane
   return { ...lane, lapsMs: [...lane.lapsMs, lapMs] };
 }
 
+/** The last of `MAX_LAP_COUNT` laps is reserved for stopping. */
+export function canRecordLap(lane: StopwatchLane): boolean {
+  return isRunning(lane) && lane.lapsMs.length < MAX_LAP_COUNT - 1;
+}
+
+export function canStartLane(lane: StopwatchLane): boolean {
+  return !isRunning(lane) && lane.lapsMs.length < MAX_LAP_COUNT;
+}
+
 export function stopLane(lane: StopwatchLane, elapsedMs: number): StopwatchLane {
   const { lapsMs } = recordLap(lane, elapsedMs);
   return { ...lane, lapsMs, checkpoint: createStoppedCheckpoint(sum(lapsMs)) };
@@ -45,9 +54,19 @@ export function extractRun({ run, lanes }: Stopwatch): StopwatchRun | null {
   return run && timedLanes.length > 0 ? { ...run, lanes: timedLanes } : null;
 }
 
-/** `runs` is in recording order, which a change of the wall clock cannot disturb. */
+/**
+ * Appends `run`, or updates its entry and keeps that entry's name. `runs` is in recording order,
+ * which a change of the wall clock cannot disturb.
+ */
 export function saveRun(runs: StopwatchRun[], run: StopwatchRun): StopwatchRun[] {
-  return upsertRecord(runs, run).slice(-MAX_RUN_COUNT);
+  const savedRun = runs.find(({ id }) => id === run.id);
+  return upsertRecord(runs, { ...savedRun, ...run }).slice(-MAX_RUN_COUNT);
+}
+
+/** Puts the deleted `run` back at `index`, unless it has been saved again since. */
+export function restoreRun(runs: StopwatchRun[], run: StopwatchRun, index: number): StopwatchRun[] {
+  if (runs.some(({ id }) => id === run.id)) return runs;
+  return runs.toSpliced(index, 0, run).slice(-MAX_RUN_COUNT);
 }
 
 /** No lap is fastest or slowest while all of `lapsMs` are equal. */

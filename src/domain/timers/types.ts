@@ -14,13 +14,13 @@ export type LaneLaps = {
 };
 
 /** An entry of the stopwatch history: one or two lanes, each with at least one lap. */
-export type StopwatchRun = { id: string; startedAt: number; lanes: LaneLaps[] };
+export type StopwatchRun = { id: string; startedAt: number; name?: string; lanes: LaneLaps[] };
 
 export type StopwatchLane = LaneLaps & { checkpoint: Checkpoint };
 
 export type Stopwatch = {
   /** Identifies the history entry that stopping writes. Null until a lane is started. */
-  run: Omit<StopwatchRun, 'lanes'> | null;
+  run: Pick<StopwatchRun, 'id' | 'startedAt'> | null;
   lanes: StopwatchLane[];
 };
 

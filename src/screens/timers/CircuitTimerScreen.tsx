@@ -1,7 +1,91 @@
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Fill, Row, Stack } from '../../components/common/Layout';
+import { ListCard } from '../../components/common/ListCard';
+import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
+import { VirtualList } from '../../components/common/VirtualList';
+import { IntervalRunView } from '../../components/timers/intervals/IntervalRunView';
+import { RoundsRow } from '../../components/timers/intervals/PlanRows';
+import { PlanSummary } from '../../components/timers/intervals/PlanSummary';
+import { StationFormSheet } from '../../components/timers/intervals/StationFormSheet';
+import { StationRow } from '../../components/timers/intervals/StationRow';
+import { useStartCircuit } from '../../components/timers/useStartCircuit';
+import { useTimerSetting } from '../../components/timers/useTimerSetting';
+import { useVoiceAction } from '../../components/timers/useVoiceAction';
+import { MAX_STATION_COUNT } from '../../domain/timers/settings';
+import { useCollection } from '../../hooks/useCollection';
+import { useOpenSheet } from '../../hooks/useSheet';
+
+function CircuitSetup() {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const [{ stations, rounds }, updateCircuit] = useTimerSetting('circuit');
+  const startCircuit = useStartCircuit();
+  const header = { title: t('timers.circuit.title'), actions: [useVoiceAction()] };
+  const circuit = { name: '', stations, rounds };
+  const rows = stations.map((station, index) => ({ id: String(index), station, index }));
+
+  const editStation = (index: number) =>
+    openSheet(<StationFormSheet stations={stations} index={index} />);
+  const addAction = {
+    testID: 'station-add',
+    label: t('timers.circuit.addStation'),
+    onPress: () => editStation(stations.length),
+  };
+
+  if (stations.length === 0) {
+    return (
+      <Screen {...header}>
+        <EmptyState
+          icon="barbell"
+          title={t('timers.circuit.empty.title')}
+          message={t('timers.circuit.empty.message')}
+          action={addAction}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      {...header}
+      isScrollable={false}
+      footer={
+        <Row $gap="sm">
+          {stations.length < MAX_STATION_COUNT && <Button variant="secondary" {...addAction} />}
+          <Fill>
+            <Button
+              testID="circuit-start"
+              icon="play"
+              label={t('timers.start')}
+              onPress={() => startCircuit(circuit)}
+            />
+          </Fill>
+        </Row>
+      }
+    >
+      <VirtualList
+        header={
+          <Stack $gap="md">
+            <PlanSummary plan={{ kind: 'circuit', ...circuit }} />
+            <ListCard>
+              <RoundsRow value={rounds} onChange={(value) => updateCircuit({ rounds: value })} />
+            </ListCard>
+          </Stack>
+        }
+        sections={[{ key: 'stations', data: rows }]}
+        renderRow={({ station, index }) => (
+          <StationRow station={station} index={index} onPress={() => editStation(index)} />
+        )}
+        footer={<Notice message={t('timers.plan.screenOn')} />}
+      />
+    </Screen>
+  );
+}
 
 export function CircuitTimerScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('timers.circuit.title')}>{null}</Screen>;
+  const run = useCollection('intervalRun');
+  return run?.plan.kind === 'circuit' ? <IntervalRunView run={run} /> : <CircuitSetup />;
 }

@@ -3,15 +3,19 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { systemClock } from '../Clock';
 import type { Services } from '../Services';
+import { createNativeAudio } from './createNativeAudio';
 import { nativeDatePicker } from './nativeDatePicker';
 import { nativeHaptics } from './nativeHaptics';
+import { nativeKeepAwake } from './nativeKeepAwake';
 import { nativeSharing } from './nativeSharing';
 
 export function createNativeServices(): Services {
   return {
     keyValueStore: AsyncStorage,
     clock: systemClock,
+    audio: createNativeAudio(systemClock),
     haptics: nativeHaptics,
+    keepAwake: nativeKeepAwake,
     locale: { getRegionCode: () => getLocales()[0].regionCode },
     sharing: nativeSharing,
     datePicker: nativeDatePicker,

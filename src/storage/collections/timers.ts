@@ -76,6 +76,7 @@ export const timerCollections = {
       createListSchema(
         v.object({
           ...runFields,
+          name: v.optional(v.string()),
           lanes: createLanesSchema(
             v.object({ laneNumber: laneNumberSchema, lapsMs: v.pipe(lapsSchema, v.nonEmpty()) }),
           ),

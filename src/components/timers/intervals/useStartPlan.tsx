@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { findPhase } from '../../domain/timers/phases';
-import type { IntervalPlan } from '../../domain/timers/types';
-import { useOpenSheet } from '../../hooks/useSheet';
-import { useStores } from '../../hooks/useStores';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { findPhase } from '../../../domain/timers/phases';
+import type { IntervalPlan } from '../../../domain/timers/types';
+import { useOpenSheet } from '../../../hooks/useSheet';
+import { useStores } from '../../../hooks/useStores';
+import { ConfirmSheet } from '../../sheets/ConfirmSheet';
 
 export const TAB_BY_PLAN_KIND = { repeat: 'RepeatTimer', circuit: 'CircuitTimer' } as const;
 

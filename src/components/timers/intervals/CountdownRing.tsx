@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import styled, { useTheme } from 'styled-components/native';
+import { isRunning } from '../../../domain/timers/checkpoint';
+import { formatRemainingTime } from '../../../domain/timers/duration';
+import type { Phase } from '../../../domain/timers/phases';
+import type { IntervalRun } from '../../../domain/timers/types';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { Text } from '../../common/Text';
+import { useElapsedMs } from '../useElapsedMs';
+import { formatActivity, formatRound, formatStepName, getStepColor } from './describePlan';
+
+const STROKE_WIDTH = 14;
+/** From ten minutes, the largest digits no longer fit inside the ring. */
+const MAX_GIANT_DURATION_MS = 599_000;
+
+type CountdownRingProps = { run: IntervalRun; phase: Phase };
+
+const Container = styled.View<{ $size: number }>`
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
+  align-items: center;
+  justify-content: center;
+`;
+
+const Activity = styled(Text)`
+  max-width: 62%;
+`;
+
+function RemainingTime({ run, phase, size }: CountdownRingProps & { size: number }) {
+  const { colors } = useTheme();
+  const remainingMs = Math.max(0, phase.endMs - useElapsedMs(run.checkpoint));
+  const center = size / 2;
+  const radius = center - STROKE_WIDTH / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circle = { cx: center, cy: center, r: radius, strokeWidth: STROKE_WIDTH, fill: 'none' };
+
+  return (
+    <>
+      <Svg width={size} height={size} style={StyleSheet.absoluteFill} aria-hidden>
+        <Circle {...circle} stroke={colors.raised} />
+        <Circle
+          {...circle}
+          stroke={colors[isRunning(run) ? getStepColor(phase) : 'muted']}
+          strokeLinecap="round"
+          strokeDasharray={[(circumference * remainingMs) / phase.durationMs, circumference]}
+          transform={`rotate(-90 ${center} ${center})`}
+        />
+      </Svg>
+      <Text
+        testID="run-remaining"
+        role="timer"
+        variant={phase.durationMs > MAX_GIANT_DURATION_MS ? 'hero' : 'giant'}
+        isNumeric
+      >
+        {formatRemainingTime(remainingMs)}
+      </Text>
+    </>
+  );
+}
+
+export function CountdownRing({ run, phase }: CountdownRingProps) {
+  const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
+  const size = isShortScreen ? 250 : 300;
+  const status = phase.kind === 'work' ? formatStepName(phase) : formatRound(run.plan, phase);
+
+  return (
+    <Container $size={size}>
+      <Text
+        testID="run-status"
+        variant="label"
+        color={phase.kind === 'work' ? 'accentText' : 'muted'}
+      >
+        {isRunning(run) ? status : t('timers.paused')}
+      </Text>
+      <RemainingTime run={run} phase={phase} size={size} />
+      <Activity
+        testID="run-activity"
+        variant={isShortScreen ? 'heading' : 'title'}
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.1}
+        aria-live="polite"
+      >
+        {formatActivity(run.plan, phase)}
+      </Activity>
+    </Container>
+  );
+}

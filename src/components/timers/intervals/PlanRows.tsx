@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_ROUND_COUNT } from '../../../domain/timers/settings';
+import type { ColorName } from '../../../theme/colors';
+import { Badge, IconBadge } from '../../common/Badge';
+import { ListRow } from '../../common/ListRow';
+import { Text } from '../../common/Text';
+import { StepperRow } from '../../forms/StepperRow';
+
+export function IndexBadge({ index, color }: { index: number; color: ColorName }) {
+  return (
+    <Badge $color={color} aria-hidden>
+      <Text
+        variant="title"
+        color={color === 'accent' ? 'accentText' : color}
+        allowFontScaling={false}
+        isNumeric
+      >
+        {index + 1}
+      </Text>
+    </Badge>
+  );
+}
+
+export function AddRow(props: { title: string; onPress: () => void; testID: string }) {
+  return (
+    <ListRow
+      {...props}
+      titleColor="accentText"
+      leading={<IconBadge icon="add" />}
+      trailing={null}
+    />
+  );
+}
+
+export function RoundsRow(props: { value: number; onChange: (rounds: number) => void }) {
+  const { t } = useTranslation();
+  return <StepperRow {...props} title={t('timers.plan.rounds')} min={1} max={MAX_ROUND_COUNT} />;
+}

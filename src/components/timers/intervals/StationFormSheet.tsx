@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { DEFAULT_STATION } from '../../../domain/timers/settings';
+import type { Station } from '../../../domain/timers/types';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useShowToast } from '../../../hooks/useShowToast';
+import { Fill, Row } from '../../common/Layout';
+import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../../forms/formSchemas';
+import { StepperRow } from '../../forms/StepperRow';
+import { TextField } from '../../forms/TextField';
+import { FormSheet } from '../../sheets/FormSheet';
+import { DurationField } from '../DurationField';
+import { useTimerSetting } from '../useTimerSetting';
+import { formatStationName } from './describePlan';
+
+const formSchema = v.object({
+  label: createOptionalTextSchema(MAX_NAME_LENGTH),
+  workS: v.number(),
+  restS: v.number(),
+  index: v.number(),
+});
+
+type StationFormSheetProps = {
+  stations: Station[];
+  /** Pass `stations.length` to add a station, which starts with the previous one's durations. */
+  index: number;
+};
+
+export function StationFormSheet({ stations, index }: StationFormSheetProps) {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const [, updateCircuit] = useTimerSetting('circuit');
+  const station = stations[index];
+  const otherStations = stations.filter((_station, otherIndex) => otherIndex !== index);
+  const form = useSchemaForm(formSchema, {
+    ...(station ?? { ...DEFAULT_STATION, ...stations.at(-1), label: '' }),
+    index,
+  });
+
+  function deleteStation(deletedStation: Station): boolean {
+    showToast({
+      message: t('timers.deleted', { name: formatStationName(deletedStation, index) }),
+      onUndo: () =>
+        updateCircuit((circuit) => ({
+          stations: circuit.stations.toSpliced(index, 0, deletedStation),
+        })),
+    });
+    return updateCircuit({ stations: otherStations });
+  }
+
+  return (
+    <FormSheet
+      title={t(station ? 'timers.circuit.editStation' : 'timers.circuit.newStation')}
+      form={form}
+      onSubmit={({ index: nextIndex, ...nextStation }) =>
+        updateCircuit({ stations: otherStations.toSpliced(nextIndex, 0, nextStation) })
+      }
+      onDelete={station && (() => deleteStation(station))}
+    >
+      <TextField
+        testID="station-label"
+        label={t('timers.circuit.exercise')}
+        placeholder={t('timers.circuit.exercisePlaceholder')}
+        isOptional
+        {...form.bindField('label')}
+      />
+      <Row $gap="md">
+        <Fill>
+          <DurationField
+            testID="station-work"
+            label={t('timers.run.steps.work')}
+            {...form.bindField('workS')}
+          />
+        </Fill>
+        <Fill>
+          <DurationField
+            testID="station-rest"
+            label={t('timers.run.steps.rest')}
+            min={0}
+            {...form.bindField('restS')}
+          />
+        </Fill>
+      </Row>
+      {otherStations.length > 0 && (
+        <StepperRow
+          title={t('timers.circuit.position')}
+          min={0}
+          max={otherStations.length}
+          formatValue={(value) => String(value + 1)}
+          {...form.bindField('index')}
+        />
+      )}
+    </FormSheet>
+  );
+}

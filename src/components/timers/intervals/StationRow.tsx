@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { formatDuration } from '../../../domain/timers/duration';
+import type { Station } from '../../../domain/timers/types';
+import { joinDetails } from '../../../i18n/formatText';
+import { ListRow } from '../../common/ListRow';
+import { formatStationName } from './describePlan';
+import { IndexBadge } from './PlanRows';
+
+type StationRowProps = { station: Station; index: number; onPress: () => void };
+
+export function StationRow({ station, index, onPress }: StationRowProps) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      testID={`station-${index}`}
+      leading={<IndexBadge index={index} color="accent" />}
+      title={formatStationName(station, index)}
+      subtitle={joinDetails(
+        t('timers.circuit.workDuration', { duration: formatDuration(station.workS) }),
+        station.restS > 0
+          ? t('timers.circuit.restDuration', { duration: formatDuration(station.restS) })
+          : t('timers.circuit.noRest'),
+      )}
+      onPress={onPress}
+    />
+  );
+}

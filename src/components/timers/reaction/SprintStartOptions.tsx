@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { formatDuration } from '../../../domain/timers/duration';
+import type { SprintStartSettings } from '../../../domain/timers/types';
+import { Chip } from '../../common/Chip';
+import { Fill, Row } from '../../common/Layout';
+import { ListCard } from '../../common/ListCard';
+import { SegmentedControl } from '../../common/SegmentedControl';
+import { StepperRow } from '../../forms/StepperRow';
+
+const PREPARATION_RANGE_S = { min: 10, max: 90, step: 5 };
+
+type OptionProps = {
+  settings: SprintStartSettings;
+  onChange: (changes: Partial<SprintStartSettings>) => void;
+};
+
+export function StartModeRow({ settings: { isHandsFree, isFlashOn }, onChange }: OptionProps) {
+  const { t } = useTranslation();
+  return (
+    <Row $gap="sm">
+      <Fill>
+        <SegmentedControl
+          label={t('timers.sprintStart.mode')}
+          options={[
+            { value: 'tap', label: t('timers.sprintStart.tap') },
+            { value: 'handsFree', label: t('timers.sprintStart.handsFree') },
+          ]}
+          value={isHandsFree ? 'handsFree' : 'tap'}
+          onChange={(mode) => onChange({ isHandsFree: mode === 'handsFree' })}
+        />
+      </Fill>
+      <Chip
+        role="switch"
+        label={t(isFlashOn ? 'timers.sprintStart.flashOn' : 'timers.sprintStart.flashOff')}
+        aria-label={t('timers.sprintStart.flash')}
+        isSelected={isFlashOn}
+        onPress={() => onChange({ isFlashOn: !isFlashOn })}
+      />
+    </Row>
+  );
+}
+
+export function PreparationCard({ settings, onChange }: OptionProps) {
+  const { t } = useTranslation();
+  return (
+    <ListCard>
+      <StepperRow
+        {...PREPARATION_RANGE_S}
+        title={t('timers.sprintStart.preparation')}
+        value={settings.preparationS}
+        formatValue={formatDuration}
+        onChange={(preparationS) => onChange({ preparationS })}
+      />
+    </ListCard>
+  );
+}

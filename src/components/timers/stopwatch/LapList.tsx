@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import styled from 'styled-components/native';
+import { formatStopwatchTime, listLaps, type Lap } from '../../../domain/timers/stopwatch';
+import { getColor } from '../../../theme/colors';
+import { Fill, Row } from '../../common/Layout';
+import { Text } from '../../common/Text';
+
+const EXTREME_COLORS = { fastest: 'positive', slowest: 'negative' } as const;
+
+const styles = StyleSheet.create({ list: { flex: 1 } });
+
+const Line = styled(Row)`
+  min-height: 38px;
+`;
+
+const BorderedLine = styled(Line)`
+  border-top-width: 1px;
+  border-color: ${getColor('border')};
+`;
+
+const Cell = styled(Text).attrs({ maxFontSizeMultiplier: 1.15, isNumeric: true })``;
+
+const TotalCell = styled(Cell)`
+  min-width: 76px;
+`;
+
+export function LapHeader() {
+  const { t } = useTranslation();
+  return (
+    <Line $gap="sm" accessible>
+      <Fill>
+        <Cell variant="label">{t('timers.stopwatch.lap')}</Cell>
+      </Fill>
+      <Cell variant="label">{t('timers.stopwatch.time')}</Cell>
+      <TotalCell variant="label" align="right">
+        {t('timers.stopwatch.total')}
+      </TotalCell>
+    </Line>
+  );
+}
+
+export function LapRow({ lap: { lapNumber, lapMs, totalMs, extreme } }: { lap: Lap }) {
+  const { t } = useTranslation();
+  const color = extreme ? EXTREME_COLORS[extreme] : 'text';
+  return (
+    <BorderedLine testID={`lap-${lapNumber}`} $gap="sm" accessible>
+      <Cell color="muted">{t('timers.stopwatch.lapNumber', { lapNumber })}</Cell>
+      <Fill>
+        {extreme && (
+          <Cell variant="label" color={color} numberOfLines={1}>
+            {t(`timers.stopwatch.${extreme}`)}
+          </Cell>
+        )}
+      </Fill>
+      <Cell weight="bold" color={color}>
+        {formatStopwatchTime(lapMs)}
+      </Cell>
+      <TotalCell color="muted" align="right">
+        {formatStopwatchTime(totalMs)}
+      </TotalCell>
+    </BorderedLine>
+  );
+}
+
+/** Fills its parent with `lapsMs`, latest first. */
+export function LapList({ lapsMs }: { lapsMs: number[] }) {
+  return (
+    <FlatList
+      data={listLaps(lapsMs).reverse()}
+      keyExtractor={(lap) => String(lap.lapNumber)}
+      renderItem={({ item }) => <LapRow lap={item} />}
+      style={styles.list}
+      windowSize={3}
+    />
+  );
+}
