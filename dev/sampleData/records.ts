@@ -1,5 +1,109 @@
+import range from 'lodash/range';
+import { getEvent } from '../../src/data/events';
+import { createComparator } from '../../src/data/recordsEquipment';
+import { extractSetResults } from '../../src/data/recordsFromSets';
+import { addCalendarDays, type CalendarDate } from '../../src/domain/dates';
+import { getElement } from '../../src/domain/lists';
+import { DEFAULT_PROFILE } from '../../src/domain/profile';
+import { getYear } from '../../src/domain/records/performances';
+import { calculateProgressions } from '../../src/domain/records/progression';
+import {
+  isTotal,
+  type Best,
+  type BestType,
+  type HistoryMark,
+  type HistoryResult,
+} from '../../src/domain/records/types';
+import { createDraft } from '../../src/domain/scorecard/editScorecard';
+import { createNoteSamples } from './recordNotes';
 import type { SampleData, SampleOptions } from './SampleData';
+import { createSampleEntries } from './scorecards';
 
-export function createRecordSamples(_options: SampleOptions): SampleData {
-  return {};
+const LARGE_RESULT_COUNT = 5000;
+const LARGE_COPY_COUNT = 10;
+
+/** A decathlete's career, with one season missed. */
+const SEASONS = [
+  { yearsAgo: 8, eventId: 'decathlon-u20-men', meanPoints: 655 },
+  { yearsAgo: 7, eventId: 'decathlon-u20-men', meanPoints: 702 },
+  { yearsAgo: 6, eventId: 'decathlon-men', meanPoints: 688 },
+  { yearsAgo: 5, eventId: 'decathlon-men', meanPoints: 731 },
+  { yearsAgo: 3, eventId: 'decathlon-men', meanPoints: 722 },
+  { yearsAgo: 2, eventId: 'decathlon-men', meanPoints: 758 },
+  { yearsAgo: 1, eventId: 'decathlon-men', meanPoints: 776 },
+];
+
+const COMPETITIONS = [
+  { name: 'Spring Open', venue: 'Oxford', monthAndDay: '05-16' },
+  { name: 'Area Champs', venue: 'Bedford', monthAndDay: '06-27' },
+];
+
+const TRAINING_MARKS = [
+  { disciplineId: '100m', mark: 1070, isHandTimed: true },
+  { disciplineId: 'shot-put', mark: 1465 },
+  { disciplineId: 'standing-long-jump', mark: 312 },
+];
+
+function createHistory(today: CalendarDate): HistoryResult[] {
+  return SEASONS.flatMap(({ yearsAgo, eventId, meanPoints }) =>
+    COMPETITIONS.flatMap(({ name, monthAndDay }, index) => {
+      const date = `${getYear(today) - yearsAgo}-${monthAndDay}`;
+      const entries = createSampleEntries(getEvent(eventId), meanPoints - 9 * index, index + 2);
+      const resultSet = { ...createDraft(eventId, date), id: date, name, entries, createdAt: 0 };
+      const { marks, total } = extractSetResults(resultSet, null);
+      return total ? [total, ...marks] : marks;
+    }),
+  );
+}
+
+/** Repeats `history` at earlier dates until it has `LARGE_RESULT_COUNT` results. */
+function extendHistory(history: HistoryResult[]): HistoryResult[] {
+  return range(LARGE_RESULT_COUNT).map((index) => {
+    const { resultSetId: _resultSetId, ...result } = getElement(history, index % history.length);
+    const copyIndex = Math.floor(index / history.length);
+    return { ...result, id: `r${index}`, date: addCalendarDays(result.date, -copyIndex * 140) };
+  });
+}
+
+function createBest({ id, competition, ...mark }: HistoryMark, type: BestType): Best {
+  const venue = COMPETITIONS.find(({ name }) => name === competition)?.venue ?? '';
+  return { ...mark, id: `${id}:${type}`, type, venue };
+}
+
+function createBests(history: HistoryResult[], today: CalendarDate): Best[] {
+  const marks = history.flatMap((result) => (isTotal(result) ? [] : result));
+  const competitionBests = calculateProgressions(marks, createComparator(DEFAULT_PROFILE)).flatMap(
+    ({ best, yearBests }) => [
+      createBest(best, 'PB'),
+      createBest(best, 'CE'),
+      ...yearBests.map((mark) => createBest(mark, 'SB')),
+    ],
+  );
+  const trainingBests = TRAINING_MARKS.map((mark, index): Best => ({
+    ...mark,
+    id: `training-${index}`,
+    type: 'training',
+    date: addCalendarDays(today, -20 * (index + 1)),
+    venue: 'Club track',
+    ageGroup: 'Senior',
+    eventId: null,
+  }));
+  return [...competitionBests, ...trainingBests];
+}
+
+export function createRecordSamples({ size, today }: SampleOptions): SampleData {
+  const isLarge = size === 'large';
+  const historyResults = isLarge ? extendHistory(createHistory(today)) : createHistory(today);
+  const copies = range(isLarge ? LARGE_COPY_COUNT : 1).map((index) =>
+    createNoteSamples(today, index),
+  );
+
+  return {
+    historyResults,
+    bests: createBests(historyResults, today),
+    setups: copies.flatMap((copy) => copy.setups),
+    techniqueCues: copies.flatMap((copy) => copy.techniqueCues),
+    medications: copies.flatMap((copy) => copy.medications),
+    scheduledCompetitions: copies.flatMap((copy) => copy.scheduledCompetitions),
+  };
 }

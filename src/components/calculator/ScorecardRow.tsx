@@ -9,8 +9,8 @@ import { useProfile } from '../../hooks/useProfile';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { BLANK_TEXT, joinDetails } from '../../i18n/formatText';
 import { Text } from '../common/Text';
-import { GroupBar } from '../marks/GroupBar';
 import { MarkRow } from '../marks/MarkRow';
+import { DisciplineNotesButton } from '../records/DisciplineNotesButton';
 import { describeRow } from './describeRow';
 import type { EntryMode } from './useScorecardEntry';
 
@@ -54,6 +54,7 @@ export const ScorecardRow = memo(function ScorecardRow(props: ScorecardRowProps)
   const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
   const { parameters, target, targetPoints, input } = props;
+  const name = formatRowName(parameters);
 
   const targetEntry = target === undefined ? undefined : { mark: target };
   const { entry, points, highlight, isHandTimed } =
@@ -64,7 +65,7 @@ export const ScorecardRow = memo(function ScorecardRow(props: ScorecardRowProps)
   return (
     <MarkRow
       id={parameters.discipline.id}
-      title={formatRowName(parameters)}
+      title={name}
       detail={joinDetails(
         highlight && t(`calculator.${highlight}`),
         entry && points === null && t('calculator.row.afterWithdrawal'),
@@ -77,7 +78,7 @@ export const ScorecardRow = memo(function ScorecardRow(props: ScorecardRowProps)
       isHandTimed={isHandTimed}
       isActive={props.isActive}
       input={input}
-      leading={<GroupBar $group={parameters.discipline.group} />}
+      accessory={<DisciplineNotesButton discipline={parameters.discipline} name={name} />}
       trailing={props.hasTargetColumn && <TargetCell points={points} targetPoints={targetPoints} />}
       onPress={() => props.onSelect(props.index)}
     />

@@ -1,3 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { countDaysUntil } from '../../domain/records/schedule';
+import { formatCountdown } from '../records/formatCountdown';
+import { useSchedule } from '../records/useSchedule';
+import { HomeTile } from './HomeTile';
+
 export function RecordsTile() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { upcoming, today } = useSchedule();
+  const [next] = upcoming;
+  const subtitle = next
+    ? t('records.tileNext', {
+        countdown: formatCountdown(countDaysUntil(next.date, today)),
+        name: next.name,
+      })
+    : t('records.tileSubtitle');
+
+  return (
+    <HomeTile
+      testID="home-tile-records"
+      icon="medal"
+      color="gold"
+      title={t('records.title')}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate('Records')}
+    />
+  );
 }

@@ -35,10 +35,10 @@ type MarkRowProps = {
   isHandTimed: boolean;
   isActive: boolean;
   input: MarkInput | null;
-  leading: ReactNode;
+  leading?: ReactNode;
   /** A column after the points. */
   trailing?: ReactNode;
-  /** A separate control at the end of the row. */
+  /** A separate control at the start of the row. */
   accessory?: ReactNode;
   onPress: () => void;
 };
@@ -50,13 +50,14 @@ const Container = styled(Row)<{ $background: ColorName; $border: ColorName }>`
   background-color: ${({ theme, $background }) => theme.colors[$background]};
 `;
 
-const Content = styled(Touchable)`
+const Content = styled(Touchable)<{ $hasAccessory: boolean }>`
   flex: 1;
   flex-direction: row;
   align-items: center;
   gap: ${spacing.sm}px;
   min-height: 44px;
   padding: ${spacing.xs}px 7px;
+  ${({ $hasAccessory }) => $hasAccessory && 'padding-left: 0;'}
 `;
 
 const Points = styled(Text)`
@@ -101,7 +102,13 @@ export function MarkRow({
       $background={TONE_COLORS[tone].background}
       $border={isActive ? activeBorder : 'transparent'}
     >
-      <Content testID={`row-${id}`} aria-selected={isActive} onPress={onPress}>
+      {accessory}
+      <Content
+        testID={`row-${id}`}
+        aria-selected={isActive}
+        onPress={onPress}
+        $hasAccessory={Boolean(accessory)}
+      >
         {leading}
         <Fill>
           <Text weight="semiBold" numberOfLines={2}>
@@ -132,7 +139,6 @@ export function MarkRow({
         </Points>
         {trailing}
       </Content>
-      {accessory}
     </Container>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { removeRecord } from '../../domain/lists';
+import { isMeasured } from '../../domain/marks/types';
 import type { ResultSet, Scorecard } from '../../domain/scorecard/types';
 import { useCollectionStore } from '../../hooks/useCollection';
 import { useRecordActions } from '../../hooks/useRecordActions';
@@ -7,6 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { useShare } from '../../hooks/useShare';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { formatDate } from '../../i18n/formatText';
+import { useAddSetToRecords } from '../records/useAddSetToRecords';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { MenuSheet } from '../sheets/MenuSheet';
 import { formatScorecardText } from './formatScorecardText';
@@ -21,6 +23,8 @@ export function SetMenuSheet({ resultSet, onLoad }: SetMenuSheetProps) {
   const { shareText } = useShare();
   const store = useCollectionStore('resultSets');
   const { saveRecord } = useRecordActions(store);
+  const addSetToRecords = useAddSetToRecords();
+  const hasMarks = Object.values(resultSet.entries).some(isMeasured);
 
   function renameSet(name: string, scorecard: Scorecard) {
     return saveRecord({ ...resultSet, ...scorecard, name, updatedAt: clock.getWallTimeMs() });
@@ -54,6 +58,12 @@ export function SetMenuSheet({ resultSet, onLoad }: SetMenuSheetProps) {
           icon: 'open-outline',
           title: t('calculator.sets.load'),
           onPress: onLoad,
+        },
+        hasMarks && {
+          testID: 'set-add-to-records',
+          icon: 'medal-outline',
+          title: t('records.merge.action'),
+          onPress: () => addSetToRecords(resultSet),
         },
         {
           testID: 'set-share',

@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { scoreScorecard } from '../../data/scorecards';
 import type { CombinedEvent } from '../../domain/events/types';
 import { hasEntries, hasTargets } from '../../domain/scorecard/editScorecard';
-import { convertEntriesToTargets, distributeTargetTotal } from '../../domain/scorecard/fillTargets';
-import type { Entries } from '../../domain/scoring/scoreEntries';
+import { distributeTargetTotal } from '../../domain/scorecard/fillTargets';
 import { useDraft } from '../../hooks/useDraft';
 import { useResultSets } from '../../hooks/useResultSets';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { formatDate, joinDetails } from '../../i18n/formatText';
+import { useBestTargetItems } from '../records/useBestTargetItems';
 import { MenuSheet, type MenuItem } from '../sheets/MenuSheet';
 import { TargetTotalSheet } from './TargetTotalSheet';
+import { useCopyToTargets } from './useCopyToTargets';
 import { useReplaceTargets } from './useReplaceTargets';
 
 export function FillTargetsSheet({ event }: { event: CombinedEvent }) {
@@ -17,6 +18,8 @@ export function FillTargetsSheet({ event }: { event: CombinedEvent }) {
   const openSheet = useOpenSheet();
   const { draft, summary, rowParameters } = useDraft(event);
   const replaceTargets = useReplaceTargets(event);
+  const copyToTargets = useCopyToTargets(event);
+  const bestItems = useBestTargetItems(event);
   const resultSets = useResultSets(event.id).filter(hasEntries);
   const [latestSet] = resultSets;
 
@@ -33,11 +36,6 @@ export function FillTargetsSheet({ event }: { event: CombinedEvent }) {
     );
     const targets = distributeTargetTotal(targetTotal, rowParameters, weights);
     replaceTargets({ targets, targetTotal }, t('calculator.targets.filled'));
-  }
-
-  function copyEntries(entries: Entries) {
-    const targets = { ...draft.targets, ...convertEntriesToTargets(entries, rowParameters) };
-    replaceTargets({ targets, targetTotal: null }, t('calculator.targets.filled'));
   }
 
   return (
@@ -58,6 +56,7 @@ export function FillTargetsSheet({ event }: { event: CombinedEvent }) {
               />,
             ),
         },
+        ...bestItems,
         ...resultSets.map((resultSet): MenuItem => ({
           icon: 'bookmark-outline',
           title: resultSet.name,
@@ -65,7 +64,7 @@ export function FillTargetsSheet({ event }: { event: CombinedEvent }) {
             formatDate(resultSet.date),
             t('marks.points', { count: scoreScorecard(resultSet).total }),
           ),
-          onPress: () => copyEntries(resultSet.entries),
+          onPress: () => copyToTargets(resultSet.entries),
         })),
         hasTargets(draft) && {
           testID: 'clear-targets',

@@ -30,7 +30,9 @@ export type RecordedTotal = {
 
 export type Performance = RecordedMark | RecordedTotal;
 
-export function isTotal(performance: Performance): performance is RecordedTotal {
+export function isTotal<T extends Performance>(
+  performance: T,
+): performance is Extract<T, RecordedTotal> {
   return 'total' in performance;
 }
 
@@ -46,6 +48,10 @@ export type Best = RecordedMark & Origin & { id: string; type: BestType; venue: 
 export type HistoryMark = RecordedMark & Origin & { id: string; competition: string };
 export type HistoryTotal = RecordedTotal & Origin & { id: string; competition: string };
 export type HistoryResult = HistoryMark | HistoryTotal;
+
+export function isBest(record: Best | HistoryResult): record is Best {
+  return 'type' in record;
+}
 
 export const SETUP_KINDS = ['runup', 'blocks'] as const;
 

@@ -1,0 +1,78 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ListSection } from '../../components/common/VirtualList';
+import { EditablePerformanceRow } from '../../components/records/EditablePerformanceRow';
+import { formatOccasion } from '../../components/records/formatPerformance';
+import { HistoryFilters } from '../../components/records/HistoryFilters';
+import { RecordListScreen } from '../../components/records/RecordListScreen';
+import { ResultFormSheet } from '../../components/records/ResultFormSheet';
+import {
+  EMPTY_HISTORY_FILTER,
+  groupByCompetition,
+  groupByYear,
+  matchesFilter,
+  type HistoryFilter,
+} from '../../domain/records/history';
+import type { HistoryResult } from '../../domain/records/types';
+import { useCollection } from '../../hooks/useCollection';
+import { formatDate, joinDetails } from '../../i18n/formatText';
+
+/** One discipline or event is listed by year; mixed results are listed by competition. */
+function createSections(
+  history: HistoryResult[],
+  filter: HistoryFilter,
+): ListSection<HistoryResult>[] {
+  const matches = history.filter((result) => matchesFilter(result, filter));
+  if (filter.subjectId !== null) {
+    return groupByYear(matches).map(({ year, results }) => ({
+      key: year,
+      title: year,
+      data: results,
+    }));
+  }
+  return groupByCompetition(matches).map(({ key, date, competition, results }) => ({
+    key,
+    data: results,
+    // A getter, so that only the dates of rendered sections are formatted.
+    get title() {
+      return joinDetails(formatDate(date), competition);
+    },
+  }));
+}
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const history = useCollection('historyResults');
+  const [filter, setFilter] = useState(EMPTY_HISTORY_FILTER);
+  const sections = useMemo(() => createSections(history, filter), [history, filter]);
+  const hasResults = history.length > 0;
+  const clearFilter = () => setFilter(EMPTY_HISTORY_FILTER);
+
+  function showAddedResult(result: HistoryResult) {
+    if (!matchesFilter(result, filter)) clearFilter();
+  }
+
+  const noMatchState = {
+    icon: 'funnel',
+    title: t('records.history.noMatch.title'),
+    message: t('records.history.noMatch.message'),
+    action: { label: t('records.history.noMatch.action'), onPress: clearFilter },
+  } as const;
+
+  return (
+    <RecordListScreen
+      tab="history"
+      addSheet={<ResultFormSheet subjectId={filter.subjectId} onSave={showAddedResult} />}
+      filterKey={`${filter.subjectId} ${filter.year}`}
+      filters={hasResults && <HistoryFilters value={filter} onChange={setFilter} />}
+      sections={sections}
+      renderRow={(result) => (
+        <EditablePerformanceRow
+          record={result}
+          subtitle={filter.subjectId === null ? undefined : formatOccasion(result)}
+        />
+      )}
+      emptyState={hasResults ? noMatchState : undefined}
+    />
+  );
+}

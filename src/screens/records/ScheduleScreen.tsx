@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { NextCompetitionCard } from '../../components/records/NextCompetitionCard';
+import { RecordListScreen } from '../../components/records/RecordListScreen';
+import { ScheduleFormSheet } from '../../components/records/ScheduleFormSheet';
+import { ScheduleRow } from '../../components/records/ScheduleRow';
+import { useSchedule } from '../../components/records/useSchedule';
+
+export function ScheduleScreen() {
+  const { t } = useTranslation();
+  const { upcoming, past, today } = useSchedule();
+  const [next] = upcoming;
+
+  return (
+    <RecordListScreen
+      tab="schedule"
+      addSheet={<ScheduleFormSheet />}
+      header={next && <NextCompetitionCard competition={next} today={today} />}
+      sections={[
+        { key: 'upcoming', title: t('records.schedule.upcoming'), data: upcoming },
+        { key: 'past', title: t('records.schedule.past'), data: past },
+      ]}
+      renderRow={(competition, { key }) => (
+        <ScheduleRow competition={competition} today={today} isUpcoming={key === 'upcoming'} />
+      )}
+    />
+  );
+}
