@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import isObject from 'lodash/isObject';
+import sumBy from 'lodash/sumBy';
 import {
   COLLECTION_NAMES,
   collections,
@@ -25,4 +26,12 @@ export function countAllRecords(values: Partial<CollectionValues>): RecordCounts
   return Object.fromEntries(
     names.map((name) => [name, countRecords(values[name], collections[name].emptyValue)]),
   );
+}
+
+/** Returns a lower bound on the records that are lost when `next` replaces `current`. */
+export function countLostRecords(current: RecordCounts, next: RecordCounts): number {
+  return sumBy(COLLECTION_NAMES, (name) => {
+    const currentCount = current[name] ?? 0;
+    return Math.max(currentCount - (next[name] ?? currentCount), 0);
+  });
 }

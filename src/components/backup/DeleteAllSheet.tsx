@@ -1,11 +1,14 @@
 import noop from 'lodash/noop';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { useCloseSheet } from '../../hooks/useSheet';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useStores } from '../../hooks/useStores';
 import { Button } from '../common/Button';
+import { ListCard } from '../common/ListCard';
 import { Text } from '../common/Text';
+import { SwitchRow } from '../forms/SwitchRow';
 import { Sheet } from '../sheets/Sheet';
 import { ExportFirstButton } from './ExportFirstButton';
 import { LastExportCard } from './LastExportCard';
@@ -17,6 +20,8 @@ export function DeleteAllSheet() {
   const { deleteAllData } = useStores();
   const closeSheet = useCloseSheet();
   const showToast = useShowToast();
+  // The delete button can open under the user's finger, where a double tap would press it.
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
 
   const [isDeleting, startDeletion] = usePendingAction(async () => {
     try {
@@ -41,18 +46,24 @@ export function DeleteAllSheet() {
       onDismiss={isDeleting ? noop : closeSheet}
       footer={
         <>
-          <ExportFirstButton disabled={isDeleting} />
+          <ListCard>
+            <SwitchRow
+              testID="delete-all-acknowledge"
+              title={t('backup.delete.acknowledge')}
+              value={isAcknowledged}
+              onChange={setIsAcknowledged}
+            />
+          </ListCard>
           <Button
             testID="delete-all-confirm"
             variant="destructive"
             label={t(isDeleting ? 'backup.delete.pending' : 'backup.delete.confirm')}
-            disabled={isDeleting}
+            disabled={isDeleting || !isAcknowledged}
             onPress={startDeletion}
           />
           <Button
             testID="delete-all-cancel"
-            variant="link"
-            isCompact
+            variant="secondary"
             label={t('common.cancel')}
             disabled={isDeleting}
             onPress={closeSheet}
@@ -61,7 +72,9 @@ export function DeleteAllSheet() {
       }
     >
       <Text color="muted">{t('backup.delete.message')}</Text>
-      <LastExportCard />
+      <LastExportCard>
+        <ExportFirstButton disabled={isDeleting} />
+      </LastExportCard>
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import { useStores } from '../../hooks/useStores';
 import type { Backup } from '../../storage/backup/Backup';
 import { ImportError } from '../../storage/backup/ImportError';
 import { COLLECTION_NAMES } from '../../storage/collections';
-import { countAllRecords } from '../../storage/countRecords';
+import { countAllRecords, countLostRecords } from '../../storage/countRecords';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
@@ -28,6 +28,8 @@ export function ImportSheet({ backup, fileName }: { backup: Backup; fileName: st
   const closeSheet = useCloseSheet();
   const showToast = useShowToast();
   const phoneCounts = useRecordCounts();
+  const fileCounts = countAllRecords(backup.values);
+  const lostCount = countLostRecords(phoneCounts, fileCounts);
   const hasRecords = COLLECTION_NAMES.some((name) => name !== 'profile' && phoneCounts[name] !== 0);
   const confirmLabel = t(hasRecords ? 'backup.import.replace' : 'backup.import.confirm');
   const [isImporting, startImport] = usePendingAction(importBackup);
@@ -69,6 +71,9 @@ export function ImportSheet({ backup, fileName }: { backup: Backup; fileName: st
       <Text color="muted">
         {t(hasRecords ? 'backup.import.replaceMessage' : 'backup.import.emptyPhoneMessage')}
       </Text>
+      {lostCount > 0 && (
+        <Notice severity="error" message={t('backup.import.loss', { count: lostCount })} />
+      )}
       {backup.incomplete.length > 0 && (
         <Notice
           testID="import-warning"
@@ -92,7 +97,7 @@ export function ImportSheet({ backup, fileName }: { backup: Backup; fileName: st
           },
           {
             label: t('backup.table.file'),
-            counts: countAllRecords(backup.values),
+            counts: fileCounts,
             unknownText: t('backup.table.kept'),
           },
         ]}

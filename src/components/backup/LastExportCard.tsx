@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { parseCalendarDate } from '../../domain/dates';
 import { useProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
-import { SummaryCard } from './SummaryCard';
 import { formatExportDate } from './formatExportDate';
+import { SummaryCard } from './SummaryCard';
 
 export function LastExportCard({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();

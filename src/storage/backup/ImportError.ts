@@ -5,7 +5,7 @@ export type ImportErrorCode =
   | 'file-too-large'
   | 'not-utf8'
   | 'empty'
-  | 'truncated'
+  | 'malformed'
   | 'too-deep'
   | 'foreign'
   | 'newer-version'

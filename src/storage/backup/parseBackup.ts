@@ -10,7 +10,8 @@ import { parseJsonFile } from './parseJsonFile';
 
 const MAX_RECOVERY_VALUE_COUNT = 200;
 
-const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.number() });
+const formatSchema = v.object({ format: v.literal(BACKUP_FORMAT) });
+const newerVersionSchema = v.object({ version: v.pipe(v.number(), v.gtValue(BACKUP_VERSION)) });
 
 const recoveryValueSchema = v.object({
   collection: v.pipe(v.string(), v.regex(/^\w{1,64}$/)),
@@ -23,6 +24,7 @@ const fileSchema = v.object({
     v.string(),
     v.isoTimestamp(),
     v.transform(Date.parse),
+    v.finite(),
     v.minValue(0),
     v.maxValue(Date.UTC(9999, 0)),
   ),
@@ -34,8 +36,8 @@ const fileSchema = v.object({
 type BackupFile = v.InferOutput<typeof fileSchema>;
 
 function parseStructure(json: unknown): BackupFile {
-  if (!v.is(headerSchema, json)) throw new ImportError('foreign');
-  if (json.version > BACKUP_VERSION) throw new ImportError('newer-version');
+  if (!v.is(formatSchema, json)) throw new ImportError('foreign');
+  if (v.is(newerVersionSchema, json)) throw new ImportError('newer-version');
 
   const { success, output, issues } = v.safeParse(fileSchema, json, { abortEarly: true });
   if (!success) {

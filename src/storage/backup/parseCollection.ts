@@ -5,6 +5,11 @@ import { exceedsValueLimit } from '../createRepository';
 import { NewerVersionError, parseEnvelope, serializeEnvelope } from '../envelope';
 import { ImportError } from './ImportError';
 
+/** A failed union nests the issue of each of its options. */
+function flattenIssue(issue: v.BaseIssue<unknown>): v.BaseIssue<unknown>[] {
+  return [issue, ...(issue.issues ?? []).flatMap(flattenIssue)];
+}
+
 function toImportError(error: unknown, collectionName: CollectionName): ImportError {
   if (error instanceof NewerVersionError) return new ImportError('newer-version');
   if (!v.isValiError(error)) return new ImportError('invalid-record', { collectionName });
@@ -12,15 +17,13 @@ function toImportError(error: unknown, collectionName: CollectionName): ImportEr
   const [issue] = error.issues;
   const path = compact([collectionName, v.getDotPath(issue)]).join('.');
   const details = { collectionName, path };
+
   // collections/fields.ts defines these messages.
-  switch (issue.message) {
-    case 'duplicate id':
-      return new ImportError('duplicate-id', details);
-    case 'unknown eventId':
-      return new ImportError('unknown-event', { ...details, eventId: String(issue.input) });
-    default:
-      return new ImportError('invalid-record', details);
-  }
+  if (issue.message === 'duplicate id') return new ImportError('duplicate-id', details);
+  const eventIssue = flattenIssue(issue).find(({ message }) => message === 'unknown eventId');
+  return eventIssue
+    ? new ImportError('unknown-event', { ...details, eventId: String(eventIssue.input) })
+    : new ImportError('invalid-record', details);
 }
 
 function checkSize(text: string, collectionName: CollectionName) {
