@@ -25,6 +25,35 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const BROWSER_GLOBALS = ['window', 'document', 'localStorage', 'navigator'];
 
+const NETWORK_MESSAGE = 'The app makes no network requests.';
+
+const NETWORK_PROPERTIES = [
+  ...['global', 'globalThis', 'self'].flatMap((object) =>
+    NETWORK_GLOBALS.map((property) => ({ object, property })),
+  ),
+  // Transfers of expo-file-system, and remote images.
+  { property: 'downloadFileAsync' },
+  { property: 'createDownloadTask' },
+  { property: 'upload' },
+  { property: 'createUploadTask' },
+  { object: 'Image', property: 'prefetch' },
+].map((restriction) => ({ ...restriction, message: NETWORK_MESSAGE }));
+
+const NETWORK_IMPORTS = [
+  { name: 'expo/fetch' },
+  { name: 'expo-file-system/legacy' },
+  { name: 'expo-file-system', importNames: ['DownloadTask', 'UploadTask'] },
+  { name: 'react-native-svg', importNames: ['SvgUri', 'SvgFromUri', 'fetchText'] },
+].map((restriction) => ({ ...restriction, message: NETWORK_MESSAGE }));
+
+/** Images, fonts and audio players fetch any URL that they are given as a source. */
+const NETWORK_URL_PATTERN = '/^(https?|wss?):/i';
+
+const NETWORK_SYNTAX = [
+  `Literal[value=${NETWORK_URL_PATTERN}]`,
+  `TemplateElement[value.raw=${NETWORK_URL_PATTERN}]`,
+].map((selector) => ({ selector, message: NETWORK_MESSAGE }));
+
 const PROPERTIES_MISSING_IN_HERMES = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
@@ -66,9 +95,11 @@ module.exports = defineConfig([
         { zones: [...layerZones, { target: './src', from: ['./dev', './test', './e2e'] }] },
       ],
       'no-restricted-globals': ['error', ...NETWORK_GLOBALS, ...BROWSER_GLOBALS],
-      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+      'no-restricted-properties': ['error', ...NETWORK_PROPERTIES, ...PROPERTIES_MISSING_IN_HERMES],
+      'no-restricted-syntax': ['error', ...NETWORK_SYNTAX],
       'no-restricted-imports': [
         'error',
+        ...NETWORK_IMPORTS,
         ...['lodash', 'date-fns', '@expo/vector-icons', '@expo-google-fonts/inter'].map((name) => ({
           name,
           message: 'Import by subpath: the package index bundles every module.',
