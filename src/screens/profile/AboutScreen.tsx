@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { version } from '../../../package.json';
+import { CreditsSection } from '../../components/about/CreditsSection';
+import { PrivacySection } from '../../components/about/PrivacySection';
+import { SourcesSection } from '../../components/about/SourcesSection';
+import { Stack } from '../../components/common/Layout';
+import { Logo } from '../../components/common/Logo';
+import { Screen } from '../../components/common/Screen';
+import { Text } from '../../components/common/Text';
+
+export function AboutScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('backup.about.title')}>
+      <Stack $gap="xl">
+        <Stack $gap="xs" $align="center">
+          <Logo size={64} />
+          <Text variant="stat">{t('common.appName')}</Text>
+          <Text variant="caption" color="muted">
+            {t('backup.about.version', { version })}
+          </Text>
+        </Stack>
+        <PrivacySection />
+        <SourcesSection />
+        <CreditsSection />
+      </Stack>
+    </Screen>
+  );
+}
