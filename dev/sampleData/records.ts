@@ -1,10 +1,11 @@
 import range from 'lodash/range';
-import { getEvent } from '../../src/data/events';
+import { getEvent, getEventDisciplines } from '../../src/data/events';
 import { createComparator } from '../../src/data/recordsEquipment';
 import { extractSetResults } from '../../src/data/recordsFromSets';
 import { addCalendarDays, type CalendarDate } from '../../src/domain/dates';
 import { getElement } from '../../src/domain/lists';
 import { DEFAULT_PROFILE } from '../../src/domain/profile';
+import { createBest } from '../../src/domain/records/mergeSetResults';
 import { getYear } from '../../src/domain/records/performances';
 import { calculateProgressions } from '../../src/domain/records/progression';
 import {
@@ -15,22 +16,25 @@ import {
   type HistoryResult,
 } from '../../src/domain/records/types';
 import { createDraft } from '../../src/domain/scorecard/editScorecard';
+import type { Entries } from '../../src/domain/scoring/scoreEntries';
 import { createNoteSamples } from './recordNotes';
 import type { SampleData, SampleOptions } from './SampleData';
-import { createSampleEntries } from './scorecards';
 
 const LARGE_RESULT_COUNT = 5000;
 const LARGE_COPY_COUNT = 10;
 
-/** A decathlete's career, with one season missed. */
+/** In the decathlon's order. */
+const PEAK_MARKS = [1078, 738, 1420, 204, 4870, 1440, 4380, 480, 5960, 27150];
+
+/** A decathlete's career, with one season missed. `deficit` is the fraction lost from a peak mark. */
 const SEASONS = [
-  { yearsAgo: 8, eventId: 'decathlon-u20-men', meanPoints: 655 },
-  { yearsAgo: 7, eventId: 'decathlon-u20-men', meanPoints: 702 },
-  { yearsAgo: 6, eventId: 'decathlon-men', meanPoints: 688 },
-  { yearsAgo: 5, eventId: 'decathlon-men', meanPoints: 731 },
-  { yearsAgo: 3, eventId: 'decathlon-men', meanPoints: 722 },
-  { yearsAgo: 2, eventId: 'decathlon-men', meanPoints: 758 },
-  { yearsAgo: 1, eventId: 'decathlon-men', meanPoints: 776 },
+  { yearsAgo: 8, eventId: 'decathlon-u20-men', deficit: 0.13 },
+  { yearsAgo: 7, eventId: 'decathlon-u20-men', deficit: 0.09 },
+  { yearsAgo: 6, eventId: 'decathlon-men', deficit: 0.1 },
+  { yearsAgo: 5, eventId: 'decathlon-men', deficit: 0.06 },
+  { yearsAgo: 3, eventId: 'decathlon-men', deficit: 0.07 },
+  { yearsAgo: 2, eventId: 'decathlon-men', deficit: 0.052 },
+  { yearsAgo: 1, eventId: 'decathlon-men', deficit: 0.04 },
 ];
 
 const COMPETITIONS = [
@@ -44,11 +48,21 @@ const TRAINING_MARKS = [
   { disciplineId: 'standing-long-jump', mark: 312 },
 ];
 
+/** `seed` varies the strong rows. A time varies by half as much as a distance. */
+function createEntries(eventId: string, deficit: number, seed: number): Entries {
+  const entries = getEventDisciplines(getEvent(eventId)).map(({ id, kind }, index) => {
+    const rowDeficit = deficit + 0.025 * Math.sin(seed + index * 2.3);
+    const factor = kind === 'track' ? 1 + rowDeficit / 2 : 1 - rowDeficit;
+    return [id, { mark: Math.round(getElement(PEAK_MARKS, index) * factor) }] as const;
+  });
+  return Object.fromEntries(entries);
+}
+
 function createHistory(today: CalendarDate): HistoryResult[] {
-  return SEASONS.flatMap(({ yearsAgo, eventId, meanPoints }) =>
+  return SEASONS.flatMap(({ yearsAgo, eventId, deficit }) =>
     COMPETITIONS.flatMap(({ name, monthAndDay }, index) => {
       const date = `${getYear(today) - yearsAgo}-${monthAndDay}`;
-      const entries = createSampleEntries(getEvent(eventId), meanPoints - 9 * index, index + 2);
+      const entries = createEntries(eventId, deficit, yearsAgo + index * 2);
       const resultSet = { ...createDraft(eventId, date), id: date, name, entries, createdAt: 0 };
       const { marks, total } = extractSetResults(resultSet, null);
       return total ? [total, ...marks] : marks;
@@ -65,18 +79,18 @@ function extendHistory(history: HistoryResult[]): HistoryResult[] {
   });
 }
 
-function createBest({ id, competition, ...mark }: HistoryMark, type: BestType): Best {
-  const venue = COMPETITIONS.find(({ name }) => name === competition)?.venue ?? '';
-  return { ...mark, id: `${id}:${type}`, type, venue };
+function createSampleBest(mark: HistoryMark, type: BestType): Best {
+  const venue = COMPETITIONS.find(({ name }) => name === mark.competition)?.venue ?? '';
+  return { ...createBest(mark, type, `${mark.id}:${type}`), venue };
 }
 
 function createBests(history: HistoryResult[], today: CalendarDate): Best[] {
   const marks = history.flatMap((result) => (isTotal(result) ? [] : result));
   const competitionBests = calculateProgressions(marks, createComparator(DEFAULT_PROFILE)).flatMap(
     ({ best, yearBests }) => [
-      createBest(best, 'PB'),
-      createBest(best, 'CE'),
-      ...yearBests.map((mark) => createBest(mark, 'SB')),
+      createSampleBest(best, 'PB'),
+      createSampleBest(best, 'CE'),
+      ...yearBests.map((mark) => createSampleBest(mark, 'SB')),
     ],
   );
   const trainingBests = TRAINING_MARKS.map((mark, index): Best => ({

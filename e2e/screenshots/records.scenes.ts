@@ -55,6 +55,18 @@ test('medications', async ({ app }) => {
   await app.captureScreenshot('records-medications-edit');
 });
 
+test('a finished medication', async ({ app }) => {
+  await app.launch();
+  await app.press('home-tile-records', 'tab-Medications', 'record-add');
+  await app.getElement('record-name').fill('Ibuprofen');
+  await app.pickDate('medication-end', '2024-05-28');
+  await app.press('form-submit');
+  await app.captureScreenshot('records-medications-invalid-dates');
+  await app.pickDate('medication-start', '2024-05-20');
+  await app.press('form-submit', 'declaration-open');
+  await app.captureScreenshot('records-medications-declaration-empty');
+});
+
 test('long names', async ({ app }) => {
   await app.launch();
   await app.press('home-tile-records', 'tab-Schedule', 'record-add');

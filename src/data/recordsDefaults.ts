@@ -29,9 +29,11 @@ export function sortByDiscipline<T>(
   return sortBy(elements, (element) => disciplineIds.indexOf(getId(element)));
 }
 
-/** Returns the distinct events and disciplines of `performances`, in display order. */
+/** Returns the distinct events and disciplines of `performances`, the main event first. */
 export function listSubjectIds(performances: Performance[], profile: Profile): string[] {
-  return sortByDiscipline(uniq(performances.map(getSubjectId)), (id) => id, profile);
+  const mainEventId = getMainEvent(profile).id;
+  const subjectIds = sortBy(uniq(performances.map(getSubjectId)), (id) => id !== mainEventId);
+  return sortByDiscipline(subjectIds, (id) => id, profile);
 }
 
 /** Returns a zero mark in the athlete's age group on `date`. */

@@ -13,8 +13,8 @@ export const BASELINE = 160;
 /** The y of the lowest value, which leaves room for a label between it and the baseline. */
 const PLOT_BOTTOM = 132;
 const HORIZONTAL_PADDING = 28;
-const YEAR_LABEL_WIDTH = 40;
-const LABEL_CHARACTER_WIDTH = 8;
+const YEAR_LABEL_WIDTH = 36;
+const LABEL_CHARACTER_WIDTH = 7.5;
 
 /** A higher `value` is drawn higher. */
 export type YearValue = { year: number; value: number; label: string };
@@ -37,7 +37,7 @@ function selectLabelledPoints(points: ChartPoint[]): ChartPoint[] {
   return selected;
 }
 
-/** Places `values`, which must be non-empty and ordered by year, on a linear year axis. */
+/** Positions `values`, which must be non-empty and ordered by year, on a linear year axis. */
 export function layOutYearChart(values: YearValue[]) {
   const firstYear = getElement(values, 0).year;
   const lastYear = getElement(values, values.length - 1).year;

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
 import { getEvent } from '../../data/events';
 import { getEventAgeGroup, MASTERS_AGE_GROUPS } from '../../domain/records/ageGroups';
@@ -22,11 +23,13 @@ export function AgeGroupField({ performance, onChange }: AgeGroupFieldProps) {
   const openSheet = useOpenSheet();
   const profile = useCollection('profile');
 
+  function findEquipmentText(ageGroup: AgeGroup): string | null {
+    return isTotal(performance) ? null : formatMarkEquipment({ ...performance, ageGroup }, profile);
+  }
+
   function createOption(ageGroup: AgeGroup) {
-    const candidate = { ...performance, ageGroup };
-    const name = formatAgeGroup(candidate, profile);
-    const equipment = !isTotal(candidate) && formatMarkEquipment(candidate, profile);
-    return { value: ageGroup, label: joinDetails(name, equipment !== name && equipment) };
+    const name = formatAgeGroup({ ...performance, ageGroup }, profile);
+    return { value: ageGroup, label: joinDetails(...uniq([name, findEquipmentText(ageGroup)])) };
   }
 
   function openOptions() {
@@ -51,7 +54,8 @@ export function AgeGroupField({ performance, onChange }: AgeGroupFieldProps) {
     <PickerField
       testID="record-age-group"
       label={t('records.fields.ageGroup')}
-      valueText={createOption(performance.ageGroup).label}
+      valueText={formatAgeGroup(performance, profile)}
+      hint={findEquipmentText(performance.ageGroup) ?? undefined}
       onPress={openOptions}
     />
   );

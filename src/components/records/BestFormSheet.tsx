@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { BEST_TYPES, type Best, type RecordedMark } from '../../domain/records/types';
@@ -25,7 +26,12 @@ type BestFormSheetProps = {
 export function BestFormSheet({ best, onSave }: BestFormSheetProps) {
   const { t } = useTranslation();
   const store = useCollectionStore('bests');
-  const form = useSchemaForm(formSchema, { type: best.type, performance: best, venue: best.venue });
+  const form = useSchemaForm(formSchema, {
+    type: best.type,
+    // An edited best is detached from its set, so that adding the set again does not remove it.
+    performance: omit(best, 'resultSetId'),
+    venue: best.venue,
+  });
 
   return (
     <RecordFormSheet

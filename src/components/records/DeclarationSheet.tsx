@@ -7,6 +7,7 @@ import { joinDetails } from '../../i18n/formatText';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { VirtualList } from '../common/VirtualList';
 import { Sheet } from '../sheets/Sheet';
@@ -38,7 +39,6 @@ export function DeclarationSheet({ declaration }: { declaration: Declaration }) 
   return (
     <Sheet
       title={t('records.declaration.title')}
-      subtitle={formatPeriod(declaration)}
       isScrollable={false}
       footer={
         medications.length > 0 && (
@@ -52,6 +52,11 @@ export function DeclarationSheet({ declaration }: { declaration: Declaration }) 
       }
     >
       <VirtualList
+        header={
+          <Notice
+            message={t('records.declaration.period', { period: formatPeriod(declaration) })}
+          />
+        }
         sections={MEDICATION_KINDS.map((kind) => ({
           key: kind,
           title: t(`records.declaration.sections.${kind}`),

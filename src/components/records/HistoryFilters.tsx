@@ -1,17 +1,27 @@
 import partition from 'lodash/partition';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { isEventId } from '../../data/events';
 import { listSubjectIds } from '../../data/recordsDefaults';
 import type { HistoryFilter } from '../../domain/records/history';
 import { listYears } from '../../domain/records/performances';
 import { useCollection } from '../../hooks/useCollection';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { spacing } from '../../theme/tokens';
+import { Fill, Row } from '../common/Layout';
 import { PickerButton } from '../forms/PickerField';
-import { EqualColumns } from './EqualColumns';
 import { OptionSheet } from './OptionSheet';
 import { useFormatSubject } from './useFormatSubject';
 
 type HistoryFiltersProps = { value: HistoryFilter; onChange: (filter: HistoryFilter) => void };
+
+const Container = styled(Row)`
+  padding-bottom: ${spacing.sm}px;
+`;
+
+const SubjectColumn = styled(Fill)`
+  flex: 1.6;
+`;
 
 /** Offers only the events, disciplines and years that the history contains. */
 export function HistoryFilters({ value, onChange }: HistoryFiltersProps) {
@@ -58,19 +68,23 @@ export function HistoryFilters({ value, onChange }: HistoryFiltersProps) {
   }
 
   return (
-    <EqualColumns>
-      <PickerButton
-        testID="history-subject"
-        label={t('records.fields.subject')}
-        valueText={createSubjectOption(value.subjectId).label}
-        onPress={openSubjects}
-      />
-      <PickerButton
-        testID="history-year"
-        label={t('records.fields.year')}
-        valueText={createYearOption(value.year).label}
-        onPress={openYears}
-      />
-    </EqualColumns>
+    <Container $gap="sm" $align="flex-start">
+      <SubjectColumn>
+        <PickerButton
+          testID="history-subject"
+          label={t('records.fields.subject')}
+          valueText={createSubjectOption(value.subjectId).label}
+          onPress={openSubjects}
+        />
+      </SubjectColumn>
+      <Fill>
+        <PickerButton
+          testID="history-year"
+          label={t('records.fields.year')}
+          valueText={createYearOption(value.year).label}
+          onPress={openYears}
+        />
+      </Fill>
+    </Container>
   );
 }

@@ -5,10 +5,11 @@ import { formatDelta, formatHundredths, formatTime } from '../../domain/marks/fo
 import { getYear } from '../../domain/records/performances';
 import type { Progression } from '../../domain/records/progression';
 import { isTotal, type Performance } from '../../domain/records/types';
+import { useCollection } from '../../hooks/useCollection';
 import { YearChart } from '../charts/YearChart';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
-import { formatPerformanceValue } from './formatPerformance';
+import { formatPerformanceTitle, formatPerformanceValue } from './formatPerformance';
 import { Headline } from './Headline';
 import { useComparator } from './useComparator';
 
@@ -26,6 +27,7 @@ function getUnit(performance: Performance): keyof typeof GAIN_FORMATTERS {
 /** The best of a series, its gain on the first year, and the chart of every year. */
 export function ProgressionCard({ progression }: { progression: Progression<Performance> }) {
   const { t } = useTranslation();
+  const profile = useCollection('profile');
   const { getRating } = useComparator();
   const { best, yearBests } = progression;
   const first = getElement(yearBests, 0);
@@ -36,7 +38,10 @@ export function ProgressionCard({ progression }: { progression: Progression<Perf
     <Card $gap="sm">
       <Headline
         testID="progression-best"
-        label={t('records.progression.best', { year: getYear(best.date) })}
+        label={t('records.progression.best', {
+          title: formatPerformanceTitle(best, profile),
+          year: getYear(best.date),
+        })}
         value={formatPerformanceValue(best)}
         unit={unit === 'time' ? undefined : t(`records.units.${unit}`)}
       >

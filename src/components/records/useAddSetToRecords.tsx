@@ -3,12 +3,14 @@ import { mergeSetResults, type Records } from '../../domain/records/mergeSetResu
 import type { ResultSet } from '../../domain/scorecard/types';
 import { useCollectionStore } from '../../hooks/useCollection';
 import { useProfile } from '../../hooks/useProfile';
+import { useServices } from '../../hooks/useServices';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { MergeReportSheet } from './MergeReportSheet';
 import { useComparator } from './useComparator';
 
 /** Returns a function that copies a set into the history and bests, and reports what changed. */
 export function useAddSetToRecords() {
+  const { createId } = useServices();
   const openSheet = useOpenSheet();
   const dateOfBirth = useProfile((profile) => profile.dateOfBirth);
   const comparator = useComparator();
@@ -27,7 +29,8 @@ export function useAddSetToRecords() {
 
   return (resultSet: ResultSet) => {
     const previous = readRecords();
-    const merged = mergeSetResults(previous, extractSetResults(resultSet, dateOfBirth), comparator);
+    const setResults = extractSetResults(resultSet, dateOfBirth);
+    const merged = mergeSetResults(previous, setResults, comparator, createId);
     if (!writeRecords(merged)) return;
     openSheet(
       <MergeReportSheet

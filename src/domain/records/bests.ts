@@ -1,8 +1,14 @@
 import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
-import { calculateMargin, findBestPerformance, getYear, type Comparator } from './performances';
-import type { Best, BestType, RecordedMark } from './types';
+import {
+  calculateMargin,
+  findBestPerformance,
+  getSubjectId,
+  getYear,
+  type Comparator,
+} from './performances';
+import type { Best, BestType, HistoryResult, RecordedMark } from './types';
 
 const COMPETITION_BEST_TYPES = ['PB', 'SB', 'CE'] as const;
 
@@ -34,16 +40,19 @@ export function partitionBests(bests: Best[], comparator: Comparator) {
 export function findNewBestTypes(
   mark: RecordedMark,
   bests: Best[],
+  history: HistoryResult[],
   comparator: Comparator,
 ): BestType[] {
   const year = getYear(mark.date);
   const competitionBests = bests.filter(
     (best) => isCompetitionBest(best) && best.disciplineId === mark.disciplineId,
   );
-  // A first personal or season's best must not be worse than a mark stored under another type.
+  const results = history.filter((result) => getSubjectId(result) === mark.disciplineId);
+  const knownMarks = [...competitionBests, ...results];
+  // A first personal or season's best must not be worse than a mark that is stored elsewhere.
   const boundsByType = {
-    PB: competitionBests,
-    SB: competitionBests.filter(({ date }) => getYear(date) === year),
+    PB: knownMarks,
+    SB: knownMarks.filter(({ date }) => getYear(date) === year),
     CE: [],
   };
 

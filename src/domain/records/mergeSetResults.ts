@@ -3,7 +3,6 @@ import differenceWith from 'lodash/differenceWith';
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
-import { upsertRecord } from '../lists';
 import { findNewBestTypes } from './bests';
 import { calculateMargin, type Comparator } from './performances';
 import {
@@ -36,8 +35,12 @@ function isSameMark(first: RecordedMark, second: RecordedMark): boolean {
   return isEqual(pick(first, COMPARED_FIELDS), pick(second, COMPARED_FIELDS));
 }
 
-function createBest({ id, competition, ...mark }: HistoryMark, type: BestType): Best {
-  return { ...mark, id: `${id}:${type}`, type, venue: competition };
+export function createBest(
+  { competition, ...mark }: HistoryMark,
+  type: BestType,
+  id: string,
+): Best {
+  return { ...mark, id, type, venue: competition };
 }
 
 /**
@@ -48,6 +51,7 @@ export function mergeSetResults(
   { history, bests }: Records,
   { resultSetId, marks, total }: SetResults,
   comparator: Comparator,
+  createId: () => string,
 ): Records & { report: MergeReport } {
   const results = total ? [total, ...marks] : marks;
   const [copiedResults, otherResults] = partition(
@@ -59,8 +63,11 @@ export function mergeSetResults(
     (best) => best.resultSetId !== resultSetId || marks.some((mark) => isSameMark(mark, best)),
   );
   const newBests = marks
-    .map((mark) => ({ mark, types: findNewBestTypes(mark, validBests, comparator) }))
+    .map((mark) => ({ mark, types: findNewBestTypes(mark, validBests, otherResults, comparator) }))
     .filter(({ types }) => types.length > 0);
+  const addedBests = newBests.flatMap(({ mark, types }) =>
+    types.map((type) => createBest(mark, type, createId())),
+  );
 
   const isBestTotal =
     total !== null &&
@@ -69,9 +76,7 @@ export function mergeSetResults(
 
   return {
     history: [...otherResults, ...results],
-    bests: newBests
-      .flatMap(({ mark, types }) => types.map((type) => createBest(mark, type)))
-      .reduce(upsertRecord, validBests),
+    bests: [...validBests, ...addedBests],
     report: {
       addedCount: differenceBy(results, copiedResults, 'id').length,
       correctedCount: differenceWith(copiedResults, results, isEqual).length,
