@@ -1,1 +1,3 @@
-export const referenceRoutes = {};
+import { referenceTabs } from './referenceTabs';
+
+export const referenceRoutes = { Reference: referenceTabs };

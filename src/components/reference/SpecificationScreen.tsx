@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { REFERENCE_AGES } from '../../domain/reference/referenceGroup';
+import { joinDetails } from '../../i18n/formatText';
+import { ChipGroup } from '../common/ChipGroup';
+import { Inset } from '../common/Layout';
+import { Screen } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
+import { formatGroupName } from './formatReference';
+import { useReferenceGroup } from './ReferenceGroupProvider';
+import { SexControl } from './SexControl';
+
+/** A screen whose `children` scroll below the sex and age group controls. */
+export function SpecificationScreen({ title, children }: { title: string; children: ReactNode }) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const { group, isOwnGroup, setGroup } = useReferenceGroup();
+  const { sex } = group;
+  const subtitle = joinDetails(
+    t(`events.sexes.${sex}`),
+    formatGroupName(group),
+    isOwnGroup && t('reference.ownGroup'),
+  );
+
+  return (
+    <Screen title={title} subtitle={subtitle} isScrollable={false}>
+      <Inset $gap="xs">
+        <SexControl />
+        {/* Remounting on focus scrolls to an age group that was selected on another tab. */}
+        <ChipGroup
+          key={String(isFocused)}
+          label={t('reference.ageGroup')}
+          options={REFERENCE_AGES.map((age) => ({
+            value: age,
+            label: formatGroupName({ sex, age }),
+            testID: `reference-age-${age}`,
+          }))}
+          value={group.age}
+          onChange={(age) => setGroup({ sex, age })}
+        />
+      </Inset>
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}
