@@ -1,26 +1,31 @@
-import { getEventDisciplines } from '../../data/events';
 import type { CombinedEvent } from '../../domain/events/types';
-import { formatEventDivision, joinDetails } from '../../i18n/formatText';
 import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
+import { findDistinctLocalName, formatDisciplineList, formatEventSubtitle } from './describeEvent';
 
 type EventRowProps = {
   event: CombinedEvent;
-  /** Replaces the list of disciplines. */
-  detail?: string;
-  onPress: () => void;
-  testID: string;
+  /** Replaces the default subtitle, and is never truncated. */
+  subtitle?: string;
+  onSelect: (event: CombinedEvent) => void;
+  testID?: string;
 };
 
-export function EventRow({ event, detail, onPress, testID }: EventRowProps) {
-  const shortNames = getEventDisciplines(event).map(({ shortName }) => shortName);
+export function EventRow({
+  event,
+  subtitle,
+  onSelect,
+  testID = `event-${event.id}`,
+}: EventRowProps) {
+  const detail = findDistinctLocalName(event) ?? formatDisciplineList(event);
+  const isSingleLine = subtitle === undefined && event.category !== 'national';
   return (
     <ListRow
       testID={testID}
       title={event.name}
-      subtitle={joinDetails(formatEventDivision(event), detail ?? shortNames.join(', '))}
-      subtitleLineCount={1}
+      subtitle={subtitle ?? formatEventSubtitle(event, detail)}
+      subtitleLineCount={isSingleLine ? 1 : 0}
       leading={
         <Badge $color="accent">
           <Text weight="extraBold" color="accentText" maxFontSizeMultiplier={1.2}>
@@ -28,7 +33,7 @@ export function EventRow({ event, detail, onPress, testID }: EventRowProps) {
           </Text>
         </Badge>
       }
-      onPress={onPress}
+      onPress={() => onSelect(event)}
     />
   );
 }

@@ -2,19 +2,23 @@ import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import { useDraft } from '../../hooks/useDraft';
 import { joinDetails } from '../../i18n/formatText';
+import { formatEventSubtitle } from './describeEvent';
 import { EventRow } from './EventRow';
 
-export function RecentEventRow({ event, onPress }: { event: CombinedEvent; onPress: () => void }) {
+type RecentEventRowProps = { event: CombinedEvent; onSelect: (event: CombinedEvent) => void };
+
+export function RecentEventRow({ event, onSelect }: RecentEventRowProps) {
   const { t } = useTranslation();
   const { doneCount, remainingRows, total } = useDraft(event).summary;
   const status = t(remainingRows.length > 0 ? 'events.inProgress' : 'events.finished');
+  const progress = joinDetails(status, String(total));
 
   return (
     <EventRow
       testID={`recent-event-${event.id}`}
       event={event}
-      detail={doneCount > 0 ? joinDetails(status, String(total)) : undefined}
-      onPress={onPress}
+      subtitle={doneCount > 0 ? formatEventSubtitle(event, progress) : undefined}
+      onSelect={onSelect}
     />
   );
 }

@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listCategoryEvents } from '../../data/eventCategories';
+import { getEvent } from '../../data/events';
+import type { CombinedEvent, EventCategory } from '../../domain/events/types';
+import { useCollection } from '../../hooks/useCollection';
+import { useProfile } from '../../hooks/useProfile';
+import { VirtualList } from '../common/VirtualList';
+import { EventRow } from './EventRow';
+import { RecentEventRow } from './RecentEventRow';
+
+const VENUES = ['outdoor', 'indoor'] as const;
+
+type CategoryEventListProps = {
+  category: EventCategory;
+  onSelect: (event: CombinedEvent) => void;
+};
+
+/** The events of `category` by venue. The initial category also lists the recent events. */
+export const CategoryEventList = memo(function CategoryEventList({
+  category,
+  onSelect,
+}: CategoryEventListProps) {
+  const { t } = useTranslation();
+  const sex = useProfile((profile) => profile.sex);
+  const recentEventIds = useCollection('recentEventIds');
+  const events = listCategoryEvents(category, sex);
+
+  const sections = [
+    {
+      key: 'recent',
+      title: t('events.recent'),
+      data: category === 'intl' ? recentEventIds.map(getEvent) : [],
+    },
+    ...VENUES.map((venue) => ({
+      key: venue,
+      title: t(`events.venues.${venue}`),
+      data: events.filter((event) => event.venue === venue),
+    })),
+  ];
+
+  return (
+    <VirtualList
+      sections={sections}
+      renderRow={(event, section) =>
+        section.key === 'recent' ? (
+          <RecentEventRow event={event} onSelect={onSelect} />
+        ) : (
+          <EventRow event={event} onSelect={onSelect} />
+        )
+      }
+    />
+  );
+});
