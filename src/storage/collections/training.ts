@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { MAX_DURATION_S } from '../../domain/timers/duration';
 import {
   MAX_DISTANCE_M,
-  MAX_DURATION_S,
   MAX_ITEM_COUNT,
   MAX_LOAD_KG,
   MAX_REP_COUNT,
