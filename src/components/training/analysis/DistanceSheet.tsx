@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_DISTANCE_M } from '../../../domain/training/limits';
+import { NumberSheet } from '../../keypad/NumberSheet';
+
+type DistanceSheetProps = {
+  title: string;
+  initialValue: number;
+  onSubmit: (distanceM: number) => void;
+};
+
+export function DistanceSheet(props: DistanceSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <NumberSheet unit={t('training.fields.distanceM')} min={1} max={MAX_DISTANCE_M} {...props} />
+  );
+}

@@ -1,0 +1,36 @@
+import difference from 'lodash/difference';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { removeRecord } from '../../../domain/lists';
+import { findPlannedEntries } from '../../../domain/training/schedule';
+import type { Session } from '../../../domain/training/types';
+import { useCollectionStore } from '../../../hooks/useCollection';
+import { ConfirmSheet } from '../../sheets/ConfirmSheet';
+
+type DeleteSessionSheetProps = { session: Session; onDeleted: () => void };
+
+/** Asks before deleting `session` and those of its schedule entries that are not done. */
+export function DeleteSessionSheet({ session, onDeleted }: DeleteSessionSheetProps) {
+  const { t } = useTranslation();
+  const sessionStore = useCollectionStore('sessions');
+  const scheduleStore = useCollectionStore('scheduledSessions');
+  const [plannedEntries] = useState(() =>
+    findPlannedEntries(scheduleStore.getState().value, session.id),
+  );
+
+  function deleteSession() {
+    const isDeleted =
+      scheduleStore.update((entries) => difference(entries, plannedEntries)) &&
+      sessionStore.update((sessions) => removeRecord(sessions, session.id));
+    if (isDeleted) onDeleted();
+  }
+
+  return (
+    <ConfirmSheet
+      title={t('training.library.delete.title', { name: session.name })}
+      message={t('training.library.delete.message', { count: plannedEntries.length })}
+      confirmLabel={t('common.delete')}
+      onConfirm={deleteSession}
+    />
+  );
+}

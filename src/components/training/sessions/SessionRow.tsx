@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import type { SessionContent } from '../../../domain/training/types';
+import { useProfile } from '../../../hooks/useProfile';
+import { joinDetails } from '../../../i18n/formatText';
+import { Fill, Row } from '../../common/Layout';
+import { ListRow } from '../../common/ListRow';
+import { ActivityBadge } from '../ActivityBadge';
+import { formatSessionSummary } from '../formatSession';
+import { RowAccessories } from '../RowAccessories';
+
+type SessionRowProps = {
+  session: SessionContent;
+  note?: string;
+  onPress: () => void;
+  testID: string;
+  /** Separate controls at the end of the row. */
+  children?: ReactNode;
+};
+
+export function SessionRow({ session, note, children, ...touchableProps }: SessionRowProps) {
+  const units = useProfile((profile) => profile.units);
+  return (
+    <Row>
+      <Fill>
+        <ListRow
+          title={session.name}
+          subtitle={joinDetails(formatSessionSummary(session, units), note)}
+          leading={<ActivityBadge type={session.type} />}
+          trailing={children ? null : undefined}
+          {...touchableProps}
+        />
+      </Fill>
+      {children ? <RowAccessories>{children}</RowAccessories> : null}
+    </Row>
+  );
+}
