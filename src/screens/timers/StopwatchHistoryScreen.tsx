@@ -47,14 +47,16 @@ export function StopwatchHistoryScreen() {
   const runs = useCollection('stopwatchRuns');
 
   return (
-    <Screen
-      title={t('timers.history.title')}
-      subtitle={t('timers.history.count', { runCount: runs.length, max: MAX_RUN_COUNT })}
-      isScrollable={false}
-    >
+    <Screen title={t('timers.history.title')} isScrollable={false}>
       <VirtualList
         testID="stopwatch-runs"
-        sections={[{ key: 'runs', data: [...runs].reverse() }]}
+        sections={[
+          {
+            key: 'runs',
+            title: t('timers.history.count', { runCount: runs.length, max: MAX_RUN_COUNT }),
+            data: [...runs].reverse(),
+          },
+        ]}
         renderRow={(run) => <RunRow run={run} />}
         emptyState={
           <EmptyState

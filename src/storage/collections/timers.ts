@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { MAX_DURATION_S } from '../../domain/timers/duration';
 import { MAX_INTERVAL_COUNT } from '../../domain/timers/settings';
 import {
   createStopwatch,
@@ -18,10 +19,13 @@ import { createListSchema, idSchema, positiveIntegerSchema, timestampSchema } fr
 
 /** The largest Unix time that a `Date` can hold. */
 const MAX_DATE_MS = 8.64e15;
-/** Above the limit of every form. It bounds the lists that are rendered without virtualization. */
-const MAX_LIST_LENGTH = 500;
+/** Bounds imported rounds, stations and presets. It is above the limit of every form. */
+const MAX_COUNT = 500;
 
 const wholeNumberSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const durationSchema = v.pipe(wholeNumberSchema, v.maxValue(MAX_DURATION_S));
+const positiveDurationSchema = v.pipe(durationSchema, v.minValue(1));
+const roundsSchema = v.pipe(positiveIntegerSchema, v.maxValue(MAX_COUNT));
 const wallTimeSchema = v.pipe(timestampSchema, v.minValue(0), v.maxValue(MAX_DATE_MS));
 
 const checkpointSchema = v.object({
@@ -38,16 +42,20 @@ function createLanesSchema<Lane>(laneSchema: v.GenericSchema<unknown, Lane>) {
 }
 
 const repeatFields = {
-  intervalsS: v.pipe(v.array(positiveIntegerSchema), v.nonEmpty(), v.maxLength(MAX_INTERVAL_COUNT)),
-  rounds: positiveIntegerSchema,
+  intervalsS: v.pipe(
+    v.array(positiveDurationSchema),
+    v.nonEmpty(),
+    v.maxLength(MAX_INTERVAL_COUNT),
+  ),
+  rounds: roundsSchema,
 };
 
 const circuitFields = {
   stations: v.pipe(
-    v.array(v.object({ label: v.string(), workS: wholeNumberSchema, restS: wholeNumberSchema })),
-    v.maxLength(MAX_LIST_LENGTH),
+    v.array(v.object({ label: v.string(), workS: durationSchema, restS: durationSchema })),
+    v.maxLength(MAX_COUNT),
   ),
-  rounds: positiveIntegerSchema,
+  rounds: roundsSchema,
 };
 
 const planSchema = v.variant('kind', [
@@ -96,7 +104,7 @@ export const timerCollections = {
   repeatPresets: defineCollection<RepeatPreset[]>({
     schema: v.pipe(
       createListSchema(v.object({ id: idSchema, name: v.string(), ...repeatFields })),
-      v.maxLength(MAX_LIST_LENGTH),
+      v.maxLength(MAX_COUNT),
     ),
     emptyValue: [],
   }),
@@ -108,7 +116,7 @@ export const timerCollections = {
         circuit: v.object(circuitFields),
         sprintStart: v.object({
           isHandsFree: v.boolean(),
-          preparationS: positiveIntegerSchema,
+          preparationS: positiveDurationSchema,
           isFlashOn: v.boolean(),
         }),
       }),

@@ -9,7 +9,7 @@ import type { IntervalRun } from '../../../domain/timers/types';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { Text } from '../../common/Text';
 import { useElapsedMs } from '../useElapsedMs';
-import { formatActivity, formatRound, formatStepName, getStepColor } from './describePlan';
+import { formatActivity, formatStepName, getStepColor } from './describePlan';
 
 const STROKE_WIDTH = 14;
 /** From ten minutes, the largest digits no longer fit inside the ring. */
@@ -64,7 +64,7 @@ export function CountdownRing({ run, phase }: CountdownRingProps) {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const size = isShortScreen ? 250 : 300;
-  const status = phase.kind === 'work' ? formatStepName(phase) : formatRound(run.plan, phase);
+  const status = phase.kind === 'work' ? formatStepName(phase) : t('timers.run.timeLeft');
 
   return (
     <Container $size={size}>

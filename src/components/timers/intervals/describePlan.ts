@@ -4,7 +4,7 @@ import type { IntervalPlan, Station } from '../../../domain/timers/types';
 import { t } from '../../../i18n';
 import type { ColorName } from '../../../theme/colors';
 
-const STEP_COLORS = { ready: 'gold', work: 'accent', rest: 'jumps' } as const;
+const STEP_COLORS = { ready: 'positive', work: 'accent', rest: 'jumps' } as const;
 const INTERVAL_COLORS = ['accent', 'jumps', 'throws', 'distance'] as const;
 
 export function getStepColor({ kind, index }: Pick<Step, 'kind' | 'index'>): ColorName {

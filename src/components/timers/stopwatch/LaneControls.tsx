@@ -3,7 +3,6 @@ import styled from 'styled-components/native';
 import { isRunning } from '../../../domain/timers/checkpoint';
 import { canRecordLap, canStartLane } from '../../../domain/timers/stopwatch';
 import type { StopwatchLane } from '../../../domain/timers/types';
-import { Button } from '../../common/Button';
 import { Fill, Row } from '../../common/Layout';
 import { TouchDownButton } from './TouchDownButton';
 import { useStopwatchActions } from './useStopwatchActions';
@@ -21,6 +20,7 @@ export function LaneControls({ lane, isDual }: { lane: StopwatchLane; isDual: bo
   const { laneNumber } = lane;
   const isLaneRunning = isRunning(lane);
   const isStopped = !isLaneRunning && lane.lapsMs.length > 0;
+  const canReset = isStopped && !isDual;
   const startLabel = t(isStopped ? 'timers.resume' : 'timers.start');
 
   function getButtonProps(label: string) {
@@ -32,22 +32,13 @@ export function LaneControls({ lane, isDual }: { lane: StopwatchLane; isDual: bo
   return (
     <Row $gap="sm">
       <Fill>
-        {isStopped && !isDual ? (
-          <Button
-            {...getButtonProps(t('timers.stopwatch.reset'))}
-            testID="stopwatch-reset"
-            variant="secondary"
-            onPress={() => resetStopwatch(false)}
-          />
-        ) : (
-          <TouchDownButton
-            {...getButtonProps(t('timers.stop'))}
-            testID={`lane-${laneNumber}-stop`}
-            variant="secondary"
-            disabled={!isLaneRunning}
-            onTouchDown={() => stopLanes([laneNumber])}
-          />
-        )}
+        <TouchDownButton
+          {...getButtonProps(t(canReset ? 'timers.stopwatch.reset' : 'timers.stop'))}
+          testID={`lane-${laneNumber}-stop`}
+          variant="secondary"
+          disabled={!isLaneRunning && !canReset}
+          onTouchDown={() => (canReset ? resetStopwatch(false) : stopLanes([laneNumber]))}
+        />
       </Fill>
       <MainColumn>
         <TouchDownButton

@@ -22,7 +22,7 @@ const BorderedLine = styled(Line)`
 const Cell = styled(Text).attrs({ maxFontSizeMultiplier: 1.15, isNumeric: true })``;
 
 const TotalCell = styled(Cell)`
-  min-width: 76px;
+  min-width: 84px;
 `;
 
 export function LapHeader() {

@@ -13,20 +13,13 @@ type StopwatchDigitsProps = TextProps & {
   offsetMs?: number;
 };
 
-function truncateToInterval(elapsedMs: number): number {
-  return elapsedMs - (elapsedMs % RENDER_INTERVAL_MS);
-}
-
 export function StopwatchDigits({
   checkpoint,
   offsetMs = 0,
   variant,
   ...textProps
 }: StopwatchDigitsProps) {
-  const elapsedMs = useElapsedMs(
-    checkpoint,
-    (currentMs) => truncateToInterval(currentMs) + RENDER_INTERVAL_MS,
-  );
+  const elapsedMs = useElapsedMs(checkpoint, (currentMs) => currentMs + RENDER_INTERVAL_MS);
   const durationMs = Math.max(0, elapsedMs - offsetMs);
   const isTooWide = variant === 'giant' && durationMs >= HOUR_MS;
 
@@ -36,6 +29,7 @@ export function StopwatchDigits({
       role="timer"
       variant={isTooWide ? 'hero' : variant}
       numberOfLines={1}
+      adjustsFontSizeToFit
       isNumeric
     >
       {formatStopwatchTime(durationMs).padStart(ZERO_TEXT.length, ZERO_TEXT)}

@@ -1,6 +1,7 @@
-import type { ComponentProps } from 'react';
+import { useMemo, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import { useServices } from '../../../hooks/useServices';
 import { Button } from '../../common/Button';
 
@@ -15,17 +16,18 @@ type TouchDownButtonProps = Omit<ComponentProps<typeof Button>, 'onPress'> & {
  */
 export function TouchDownButton({ onTouchDown, ...buttonProps }: TouchDownButtonProps) {
   const { haptics } = useServices();
+  const { testID, disabled } = buttonProps;
 
-  function handleTouchDown() {
+  const handleTouchDown = useLatestCallback(() => {
+    if (disabled) return;
     onTouchDown();
     haptics.vibrate('impact');
-  }
+  });
 
-  const gesture = Gesture.Tap()
-    .withTestId(buttonProps.testID)
-    .enabled(!buttonProps.disabled)
-    .runOnJS(true)
-    .onBegin(handleTouchDown);
+  const gesture = useMemo(
+    () => Gesture.Tap().withTestId(testID).runOnJS(true).onBegin(handleTouchDown),
+    [testID, handleTouchDown],
+  );
 
   return (
     <GestureDetector gesture={gesture}>
