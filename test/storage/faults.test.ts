@@ -50,6 +50,11 @@ const ACTIONS = {
     jest.clearAllTimers();
     system.app = await launchPersistence(system.storage);
   },
+  async restartWithTransientFailure(system, { number }) {
+    system.storage.failAfterCalls(number);
+    await ACTIONS.restartApp(system);
+    system.storage.clearFailures();
+  },
   async importData(system, { number }) {
     const values = createValues((name) => [createElement(name, number)]);
     const snapshot = { values, recovery: [], incomplete: [] };
@@ -65,8 +70,9 @@ const ACTIONS = {
 };
 
 const stepArbitrary = fc.record({
+  // The first option makes the actions that lead to a saved change more frequent.
   action: fc.oneof(
-    fc.constantFrom('addElement', 'flushWrites', 'clearFailures', 'restartApp'),
+    fc.constantFrom('addElement', 'flushWrites', 'clearFailures'),
     fc.constantFrom(...Object.keys(ACTIONS)),
   ),
   name: fc.constantFrom(...NAMES),
