@@ -8,7 +8,7 @@ import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../forms/formSchemas'
 import { TextField } from '../forms/TextField';
 import { BestTypeChips } from './BestTypeChips';
 import { MarkFields } from './MarkFields';
-import { createPerformanceSchema } from './performanceSchema';
+import { createPerformanceSchema } from './performanceForm';
 import { RecordFormSheet } from './RecordFormSheet';
 
 const formSchema = v.object({

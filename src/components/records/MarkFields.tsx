@@ -15,16 +15,10 @@ import { MarkField } from '../marks/MarkField';
 import { AgeGroupField } from './AgeGroupField';
 import { DisciplineField } from './DisciplineField';
 import { EqualColumns } from './EqualColumns';
-
-type MarkFieldsProps = {
-  /** A zero `mark` is blank. */
-  value: RecordedMark;
-  error?: string;
-  onChange: (value: RecordedMark) => void;
-};
+import type { PerformanceFieldsProps } from './performanceForm';
 
 /** The discipline, mark, timing, date and age group of a best or a result. */
-export function MarkFields({ value, error, onChange }: MarkFieldsProps) {
+export function MarkFields({ value, error, onChange }: PerformanceFieldsProps<RecordedMark>) {
   const { t } = useTranslation();
   const profile = useCollection('profile');
   const today = useToday();

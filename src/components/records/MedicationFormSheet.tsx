@@ -14,7 +14,6 @@ import {
   MAX_NOTE_LENGTH,
 } from '../forms/formSchemas';
 import { TextField } from '../forms/TextField';
-import { EqualColumns } from './EqualColumns';
 import { KindControl } from './KindControl';
 import { RecordFormSheet } from './RecordFormSheet';
 
@@ -83,21 +82,19 @@ export function MedicationFormSheet({ medication }: { medication?: Medication })
         autoCapitalize="none"
         {...form.bindField('dose')}
       />
-      <EqualColumns>
-        <DateField
-          testID="medication-start"
-          label={t('records.medications.startDate')}
-          value={form.values.startDate}
-          onChange={setStartDate}
-        />
-        <DateField
-          testID="medication-end"
-          label={t('records.medications.endDate')}
-          placeholder={t('records.medications.ongoing')}
-          onClear={() => endDateField.onChange(null)}
-          {...endDateField}
-        />
-      </EqualColumns>
+      <DateField
+        testID="medication-start"
+        label={t('records.medications.startDate')}
+        value={form.values.startDate}
+        onChange={setStartDate}
+      />
+      <DateField
+        testID="medication-end"
+        label={t('records.medications.endDate')}
+        placeholder={t('records.medications.ongoing')}
+        onClear={() => endDateField.onChange(null)}
+        {...endDateField}
+      />
       <TextField
         testID="record-notes"
         label={t('records.fields.notes')}

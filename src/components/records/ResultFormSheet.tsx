@@ -16,7 +16,7 @@ import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../forms/formSchemas'
 import { TextField } from '../forms/TextField';
 import { KindControl } from './KindControl';
 import { MarkFields } from './MarkFields';
-import { createPerformanceSchema } from './performanceSchema';
+import { createPerformanceSchema } from './performanceForm';
 import { RecordFormSheet } from './RecordFormSheet';
 import { TotalFields } from './TotalFields';
 

@@ -16,16 +16,10 @@ import { NumberSheet } from '../keypad/NumberSheet';
 import { AgeGroupField } from './AgeGroupField';
 import { EqualColumns } from './EqualColumns';
 import { EventField } from './EventField';
-
-type TotalFieldsProps = {
-  /** A zero `total` is blank. */
-  value: RecordedTotal;
-  error?: string;
-  onChange: (value: RecordedTotal) => void;
-};
+import type { PerformanceFieldsProps } from './performanceForm';
 
 /** The event, points, date and age group of an event total. */
-export function TotalFields({ value, error, onChange }: TotalFieldsProps) {
+export function TotalFields({ value, error, onChange }: PerformanceFieldsProps<RecordedTotal>) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const profile = useCollection('profile');
