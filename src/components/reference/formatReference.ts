@@ -1,11 +1,7 @@
 import type { EquipmentAge } from '../../domain/events/equipment';
 import { formatInches } from '../../domain/marks/imperial';
 import type { UnitSystem } from '../../domain/profile';
-import {
-  MASTERS_AGE_STEP,
-  MAX_REFERENCE_AGE,
-  type ReferenceGroup,
-} from '../../domain/reference/referenceGroup';
+import { MAX_REFERENCE_AGE, type ReferenceGroup } from '../../domain/reference/referenceGroup';
 import { METRES_PER_INCH } from '../../domain/units';
 import { t } from '../../i18n';
 
@@ -15,10 +11,10 @@ export function formatGroupName({ sex, age }: ReferenceGroup): string {
   return t(`reference.mastersGroups.${sex}`, { age: age === MAX_REFERENCE_AGE ? `${age}+` : age });
 }
 
-/** Formats `age` as "U20", "55–59" or "80+". */
+/** Formats `age` as "U20", a five-year range such as "55–59", or "80+". */
 export function formatAgeRange(age: EquipmentAge): string {
   if (typeof age !== 'number') return age;
-  return age === MAX_REFERENCE_AGE ? `${age}+` : `${age}–${age + MASTERS_AGE_STEP - 1}`;
+  return age === MAX_REFERENCE_AGE ? `${age}+` : `${age}–${age + 4}`;
 }
 
 /** Imperial output is rounded to the nearest inch: 9.14 m is 30′ 0″. */
