@@ -27,18 +27,19 @@ export function SpecificationScreen({ title, children }: { title: string; childr
     <Screen title={title} subtitle={subtitle} isScrollable={false}>
       <Inset $gap="xs">
         <SexControl />
-        {/* Remounting on focus scrolls to an age group that was selected on another tab. */}
-        <ChipGroup
-          key={String(isFocused)}
-          label={t('reference.ageGroup')}
-          options={REFERENCE_AGES.map((age) => ({
-            value: age,
-            label: formatGroupName({ sex, age }),
-            testID: `reference-age-${age}`,
-          }))}
-          value={group.age}
-          onChange={(age) => setGroup({ sex, age })}
-        />
+        {/* Mounting on focus scrolls to an age group that was selected on another tab. */}
+        {isFocused && (
+          <ChipGroup
+            label={t('reference.ageGroup')}
+            options={REFERENCE_AGES.map((age) => ({
+              value: age,
+              label: formatGroupName({ sex, age }),
+              testID: `reference-age-${age}`,
+            }))}
+            value={group.age}
+            onChange={(age) => setGroup({ sex, age })}
+          />
+        )}
       </Inset>
       <ScrollContent>{children}</ScrollContent>
     </Screen>
