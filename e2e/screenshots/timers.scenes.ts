@@ -111,6 +111,14 @@ test('circuit timer setup', async ({ app }) => {
   await app.captureScreenshot('timers-circuit-station');
 });
 
+test('saved circuits', async ({ app }) => {
+  await app.launch('sample');
+  await app.press('home-tile-timers', 'tab-CircuitTimer', 'saved-circuits');
+  await app.captureScreenshot('timers-circuit-saved');
+  await app.press('saved-circuit', 'run-end');
+  await app.captureScreenshot('timers-circuit-ended');
+});
+
 test('circuit timer', async ({ app }) => {
   await openTimer(app, 'CircuitTimer', 'sample');
   await app.captureScreenshot('timers-circuit-setup');

@@ -4,6 +4,7 @@ import { LEAD_IN_MS } from '../../src/domain/timers/phases';
 import { advanceTime, press, pressByName, pressKeys, typeText } from '../actions';
 import { THREE_STATIONS } from '../timerPlans';
 import { lockPhone, openTimer } from '../timers';
+import { CIRCUIT, RUN } from '../trainingSessions';
 
 const FINISH_MS = LEAD_IN_MS + 90_000;
 
@@ -112,6 +113,14 @@ describe('audio cues', () => {
 });
 
 describe('a run', () => {
+  test('starts from a circuit session', async () => {
+    await openTimer('CircuitTimer', { data: { sessions: [RUN, CIRCUIT] } });
+
+    await press('saved-circuits', 'saved-circuit', 'run-skip');
+
+    expectPhase('Plank', '0:40');
+  });
+
   test('resumes from where it was paused', async () => {
     await startCircuit();
     await advanceTime(LEAD_IN_MS + 5000);

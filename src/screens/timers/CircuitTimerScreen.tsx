@@ -9,6 +9,7 @@ import { VirtualList } from '../../components/common/VirtualList';
 import { IntervalRunView } from '../../components/timers/intervals/IntervalRunView';
 import { RoundsRow } from '../../components/timers/intervals/PlanRows';
 import { PlanSummary } from '../../components/timers/intervals/PlanSummary';
+import { SavedCircuitsCard } from '../../components/timers/intervals/SavedCircuitsCard';
 import { StationFormSheet } from '../../components/timers/intervals/StationFormSheet';
 import { StationRow } from '../../components/timers/intervals/StationRow';
 import { useStartCircuit } from '../../components/timers/useStartCircuit';
@@ -38,6 +39,7 @@ function CircuitSetup() {
   if (stations.length === 0) {
     return (
       <Screen {...header}>
+        <SavedCircuitsCard />
         <EmptyState
           icon="barbell"
           title={t('timers.circuit.empty.title')}
@@ -69,6 +71,7 @@ function CircuitSetup() {
       <VirtualList
         header={
           <Stack $gap="md">
+            <SavedCircuitsCard />
             <PlanSummary plan={{ kind: 'circuit', ...circuit }} />
             <ListCard>
               <RoundsRow value={rounds} onChange={(value) => updateCircuit({ rounds: value })} />

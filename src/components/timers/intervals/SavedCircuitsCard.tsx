@@ -1,0 +1,68 @@
+import sortBy from 'lodash/sortBy';
+import { useTranslation } from 'react-i18next';
+import { toCircuit } from '../../../domain/training/sessions';
+import type { Session } from '../../../domain/training/types';
+import { useCollection } from '../../../hooks/useCollection';
+import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
+import { IconBadge } from '../../common/Badge';
+import { ListCard } from '../../common/ListCard';
+import { ListRow } from '../../common/ListRow';
+import { VirtualList } from '../../common/VirtualList';
+import { Sheet } from '../../sheets/Sheet';
+import { SessionRow } from '../../training/sessions/SessionRow';
+import { useStartCircuit } from '../useStartCircuit';
+
+type SavedCircuitsSheetProps = { sessions: Session[]; onSelect: (session: Session) => void };
+
+function SavedCircuitsSheet({ sessions, onSelect }: SavedCircuitsSheetProps) {
+  const { t } = useTranslation();
+  const closeSheet = useCloseSheet();
+
+  function selectSession(session: Session) {
+    closeSheet();
+    onSelect(session);
+  }
+
+  return (
+    <Sheet
+      title={t('timers.circuit.saved.title')}
+      subtitle={t('timers.circuit.saved.hint')}
+      isScrollable={false}
+    >
+      <VirtualList
+        sections={[{ key: 'circuits', data: sortBy(sessions, ({ name }) => name.toLowerCase()) }]}
+        renderRow={(session) => (
+          <SessionRow
+            testID="saved-circuit"
+            session={session}
+            onPress={() => selectSession(session)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+/** Starts a circuit session from the training library; renders nothing if there is none. */
+export function SavedCircuitsCard() {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const startCircuit = useStartCircuit();
+  const sessions = useCollection('sessions').filter(({ type }) => type === 'circuit');
+  if (sessions.length === 0) return null;
+
+  const startSession = (session: Session) => startCircuit(toCircuit(session));
+  return (
+    <ListCard>
+      <ListRow
+        testID="saved-circuits"
+        leading={<IconBadge icon="bookmark" color="jumps" />}
+        title={t('timers.circuit.saved.title')}
+        subtitle={t('timers.circuit.saved.count', { sessionCount: sessions.length })}
+        onPress={() =>
+          openSheet(<SavedCircuitsSheet sessions={sessions} onSelect={startSession} />)
+        }
+      />
+    </ListCard>
+  );
+}
