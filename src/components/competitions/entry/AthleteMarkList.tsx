@@ -1,6 +1,6 @@
 import { createContext, memo, useCallback, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import styled from 'styled-components/native';
 import type { Athlete } from '../../../domain/competition/types';
 import type { EntryState } from '../../../domain/marks/entryState';
@@ -15,7 +15,7 @@ type AthleteMarkListProps = SharedRowProps &
   ActiveInput & { starters: Athlete[]; withdrawnCount: number };
 
 /** The height of a `MarkRow` with one line of title and one of detail. */
-const MIN_ROW_HEIGHT = 49;
+const ESTIMATED_ROW_HEIGHT = 49;
 
 /** Passes the input around the list instead of through it, so that typing does not re-render it. */
 const ActiveInputContext = createContext<ActiveInput>({ activeIndex: null, input: null });
@@ -41,30 +41,36 @@ const List = memo(function List({
   onSelect,
 }: Omit<AthleteMarkListProps, 'input'>) {
   const { t } = useTranslation();
-  const scrollProps = useScrollToActiveItem<Athlete>(activeIndex, starters.length, MIN_ROW_HEIGHT);
+  const { listProps, setItemHeight } = useScrollToActiveItem(
+    starters,
+    activeIndex,
+    ESTIMATED_ROW_HEIGHT,
+  );
 
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<Athlete>) => (
-      <ListItem
-        athlete={item}
-        index={index}
-        eventId={eventId}
-        editionId={editionId}
-        handTimedDisciplineIds={handTimedDisciplineIds}
-        rowIndex={rowIndex}
-        onSelect={onSelect}
-      />
+      <View onLayout={({ nativeEvent }) => setItemHeight(item.id, nativeEvent.layout.height)}>
+        <ListItem
+          athlete={item}
+          index={index}
+          eventId={eventId}
+          editionId={editionId}
+          handTimedDisciplineIds={handTimedDisciplineIds}
+          rowIndex={rowIndex}
+          onSelect={onSelect}
+        />
+      </View>
     ),
-    [editionId, eventId, handTimedDisciplineIds, onSelect, rowIndex],
+    [editionId, eventId, handTimedDisciplineIds, onSelect, rowIndex, setItemHeight],
   );
 
   return (
     <FlatList
-      {...scrollProps}
+      {...listProps}
       data={starters}
       renderItem={renderItem}
       initialNumToRender={8}
-      windowSize={5}
+      windowSize={3}
       ListFooterComponent={
         withdrawnCount > 0 ? (
           <FooterText variant="caption" color="muted" align="center">

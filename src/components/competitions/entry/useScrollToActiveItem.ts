@@ -1,40 +1,66 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
+import { getElement, type Identified } from '../../../domain/lists';
 
-const RETRY_DELAY_MS = 100;
+/** How long after a jump newly measured items can still move the active item. */
+const MEASUREMENT_TIMEOUT_MS = 1500;
+
+type ItemHeights = Partial<Record<string, number>>;
+
+function calculateLayouts(items: Identified[], heights: ItemHeights, estimatedHeight: number) {
+  let endOffset = 0;
+  return items.map(({ id }, index) => {
+    const length = heights[id] ?? estimatedHeight;
+    endOffset += length;
+    return { index, length, offset: endOffset - length };
+  });
+}
 
 /**
- * Centres the item at `activeIndex`, as it or the viewport changes. Spread the result on a
- * `FlatList` whose items vary in height but are at least `minItemHeight`.
+ * Centres the item at `activeIndex` in a `FlatList` whose items vary in height. A list can scroll
+ * to an unrendered item only through `getItemLayout`, so each item reports to `setItemHeight`.
  */
-export function useScrollToActiveItem<T>(
+export function useScrollToActiveItem<T extends Identified>(
+  items: T[],
   activeIndex: number | null,
-  itemCount: number,
-  minItemHeight: number,
+  estimatedHeight: number,
 ) {
   const listRef = useRef<FlatList<T>>(null);
-  const retryTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const isCenteringRef = useRef(false);
+  const lastOffsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [heights, setHeights] = useState<ItemHeights>({});
+  const layouts = useMemo(
+    () => calculateLayouts(items, heights, estimatedHeight),
+    [items, heights, estimatedHeight],
+  );
+  const activeLayout = activeIndex === null ? undefined : layouts[activeIndex];
+  const centeredOffset =
+    activeLayout && activeLayout.offset + (activeLayout.length - viewportHeight) / 2;
 
   useEffect(() => {
-    if (activeIndex === null || activeIndex >= itemCount || viewportHeight === 0) return;
-    listRef.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.5 });
-    return () => clearTimeout(retryTimeoutRef.current);
-  }, [activeIndex, itemCount, viewportHeight]);
+    isCenteringRef.current = true;
+    const timeout = setTimeout(() => (isCenteringRef.current = false), MEASUREMENT_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [activeIndex, items, viewportHeight]);
+
+  useEffect(() => {
+    if (!isCenteringRef.current || centeredOffset === undefined || viewportHeight === 0) return;
+    // Animating a long jump would render every item on the way.
+    const animated = Math.abs(centeredOffset - lastOffsetRef.current) < viewportHeight;
+    lastOffsetRef.current = centeredOffset;
+    listRef.current?.scrollToOffset({ offset: Math.max(0, centeredOffset), animated });
+  }, [centeredOffset, layouts, viewportHeight]);
+
+  const setItemHeight = useCallback((id: string, height: number) => {
+    setHeights((current) => (current[id] === height ? current : { ...current, [id]: height }));
+  }, []);
 
   const listProps = {
-    // Without a minimum, the content ends at the last measured item and a long jump stops there.
-    contentContainerStyle: { minHeight: itemCount * minItemHeight },
+    getItemLayout: (_items, index) => getElement(layouts, index),
     onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
-    // The item is not measured yet: scrolling to its estimated offset renders it.
-    onScrollToIndexFailed: ({ index, averageItemLength }) => {
-      listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-      retryTimeoutRef.current = setTimeout(
-        () => listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false }),
-        RETRY_DELAY_MS,
-      );
-    },
+    onScrollBeginDrag: () => (isCenteringRef.current = false),
   } satisfies Partial<FlatListProps<T>>;
 
-  return { ...listProps, ref: listRef };
+  return { listProps: { ...listProps, ref: listRef }, setItemHeight };
 }
