@@ -74,7 +74,8 @@ function readByPosition(line: string, hasAges: boolean): AthleteFields | null {
 
   const nameTokens = dropRightWhile(dropWhile(tokens, isNumber), isNumber);
   const numbers = tokens.filter(isNumber).map((token) => token.replace(NUMBER_PATTERN, '$1'));
-  if (nameTokens.some(isNumber) || numbers.length > (hasAges ? 2 : 1)) return null;
+  const hasUnreadBib = numbers.length === 0 && /\d/.test(line);
+  if (hasUnreadBib || nameTokens.some(isNumber) || numbers.length > (hasAges ? 2 : 1)) return null;
 
   const [bib = '', age = ''] = numbers;
   const separator = isDelimited && findDelimiter(line) === ',' ? ', ' : ' ';
@@ -87,6 +88,7 @@ function readByPosition(line: string, hasAges: boolean): AthleteFields | null {
  */
 export function parseAthleteList(text: string, hasAges: boolean): ParsedLine[] {
   const lines = text
+    .normalize('NFKC')
     .split(/\r\n|[\r\n\u2028]/)
     .map((line, index) => ({ lineNumber: index + 1, text: line }))
     .filter((line) => /[^\s,;"]/.test(line.text));
@@ -100,4 +102,12 @@ export function parseAthleteList(text: string, hasAges: boolean): ParsedLine[] {
     const isTitle = header && countCells(line.text) === 1;
     return isTitle ? [] : { ...line, fields: readByPosition(line.text, hasAges) };
   });
+}
+
+/** Returns the first line if it alone has no bib: it is either a title or an athlete. */
+export function findPossibleTitle([firstLine, ...otherLines]: ParsedLine[]): ParsedLine | null {
+  const isPlainText =
+    firstLine !== undefined && !firstLine.fields?.bib && !/[\t;,]/.test(firstLine.text);
+  const areOthersNumbered = otherLines.length > 0 && otherLines.every(({ fields }) => fields?.bib);
+  return isPlainText && areOthersNumbered ? firstLine : null;
 }

@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import { MAX_BIB_LENGTH } from '../../../domain/competition/bibs';
 import { getRemainingCapacity } from '../../../domain/competition/editCompetition';
-import { parseAthleteList, type ParsedLine } from '../../../domain/competition/parseAthleteList';
+import {
+  findPossibleTitle,
+  parseAthleteList,
+  type ParsedLine,
+} from '../../../domain/competition/parseAthleteList';
 import {
   MAX_ATHLETE_COUNT,
   type AthleteDetails,
@@ -36,18 +40,21 @@ function describeIssue(issue: v.BaseIssue<unknown>): string {
   }
 }
 
+function refuseLine({ lineNumber, text }: ParsedLine, message: string): InvalidLine {
+  const error = t('competitions.paste.lineError', { lineNumber, message });
+  return { id: String(lineNumber), text, error };
+}
+
 function validateLine(
-  { lineNumber, text, fields }: ParsedLine,
+  line: ParsedLine,
   schema: ReturnType<typeof createAthleteFormSchema>,
 ): ValidLine | InvalidLine {
-  const id = String(lineNumber);
-  const result = fields && v.safeParse(schema, fields);
-  if (result?.success) return { id, athlete: result.output };
+  if (!line.fields) return refuseLine(line, t('competitions.paste.errors.ambiguous'));
 
-  const message = result
-    ? describeIssue(result.issues[0])
-    : t('competitions.paste.errors.ambiguous');
-  return { id, text, error: t('competitions.paste.lineError', { lineNumber, message }) };
+  const result = v.safeParse(schema, line.fields);
+  return result.success
+    ? { id: String(line.lineNumber), athlete: result.output }
+    : refuseLine(line, describeIssue(result.issues[0]));
 }
 
 /** Parses `text` and validates each line with the rules of the athlete form. */
@@ -63,7 +70,12 @@ export function previewAthleteList(text: string, competition: Competition): Athl
   }
 
   const schema = createAthleteFormSchema(competition);
-  const lines = parsedLines.map((line) => validateLine(line, schema));
+  const possibleTitle = findPossibleTitle(parsedLines);
+  const lines = parsedLines.map((line) =>
+    line === possibleTitle
+      ? refuseLine(line, t('competitions.paste.errors.title'))
+      : validateLine(line, schema),
+  );
   return {
     validLines: lines.filter((line) => 'athlete' in line),
     invalidLines: lines.filter((line) => 'error' in line),
