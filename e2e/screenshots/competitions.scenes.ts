@@ -7,6 +7,14 @@ async function openCompetitions(app, data?) {
   await app.press('home-tile-calculators', 'open-competitions');
 }
 
+test('the entry points', async ({ app }) => {
+  await app.launch();
+  await app.press('home-tile-calculators');
+  await app.captureScreenshot('competitions-entry-list');
+  await app.press('event-decathlon-men', 'calculator-menu');
+  await app.captureScreenshot('competitions-entry-menu');
+});
+
 test('a first competition', async ({ app }) => {
   await openCompetitions(app);
   await app.captureScreenshot('competitions-list-empty');
@@ -92,13 +100,18 @@ test('an age-graded competition', async ({ app }) => {
   await app.getElement('athlete-age').fill('17');
   await app.press('form-submit');
   await app.captureScreenshot('competitions-athlete-invalid');
-  await app.press('form-delete', 'competition-edit', 'edition-wma-2014');
+  await app.press('form-delete');
+  await app.captureScreenshot('competitions-athlete-deleted');
+  await app.pressByName('Dismiss');
+  await app.press('competition-edit', 'edition-wma-2014');
   await app.captureScreenshot('competitions-form-grading');
 });
 
 test('a field of 100', async ({ app }) => {
   await openCompetitions(app, 'large');
-  await app.press('competition-row-schools', 'enter-next-marks', 'bib-search');
+  await app.press('competition-row-schools');
+  await app.captureScreenshot('competitions-standings-estimated');
+  await app.press('enter-next-marks', 'bib-search');
   await app.pressKeys('104⏎ 22150 218');
   await app.captureScreenshot('competitions-marks-large');
 });

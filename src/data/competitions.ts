@@ -23,6 +23,11 @@ export function canGradeAges({ eventId, editionId }: CompetitionGrading, ages: n
   return event.ageGradable && ages.every((age) => canGradeEvent(event, { age, editionId }));
 }
 
+/** Returns `age`, or null if `grading` cannot score it. */
+export function findGradableAge(grading: CompetitionGrading, age: number | null): number | null {
+  return age !== null && isGradingAge(age) && canGradeAges(grading, [age]) ? age : null;
+}
+
 /** The rows are ungraded if `editionId` or `age` is null. */
 export function resolveAthleteParameters(
   { eventId, editionId }: CompetitionGrading,
@@ -68,6 +73,5 @@ export function findCopiedAge(
   target: Competition,
 ): number | null {
   if (age === null || target.editionId === null) return null;
-  const targetAge = age + calculateAge(sourceDate, target.date);
-  return isGradingAge(targetAge) && canGradeAges(target, [targetAge]) ? targetAge : null;
+  return findGradableAge(target, age + calculateAge(sourceDate, target.date));
 }

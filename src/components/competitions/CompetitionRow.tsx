@@ -6,7 +6,7 @@ import type { Competition } from '../../domain/competition/types';
 import { formatDate, formatEventTitle, joinDetails } from '../../i18n/formatText';
 import { IconBadge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
-import { formatStage } from './formatCompetition';
+import { Text } from '../common/Text';
 
 type CompetitionRowProps = {
   competition: Competition;
@@ -20,24 +20,29 @@ export const CompetitionRow = memo(function CompetitionRow({
   const { t } = useTranslation();
   const { id, name, eventId, date, athletes } = competition;
   const event = getEvent(eventId);
-  const progress = getProgress(competition);
-  const isFinal = progress.latestIndex !== null && progress.nextIndex === null;
+  const { latestIndex, nextIndex } = getProgress(competition);
+  const isFinal = latestIndex !== null && nextIndex === null;
+  const doneCount = latestIndex === null ? 0 : latestIndex + 1;
 
-  const subtitleLines = [
-    joinDetails(formatEventTitle(event), formatDate(date)),
-    joinDetails(
-      t('competitions.athleteCount', { count: athletes.length }),
-      athletes.length > 0 && formatStage(event, progress),
-    ),
-  ];
+  const details = joinDetails(
+    formatDate(date),
+    t('competitions.athleteCount', { count: athletes.length }),
+  );
 
   return (
     <ListRow
       testID={`competition-row-${id}`}
       title={name}
-      subtitle={subtitleLines.join('\n')}
+      subtitle={`${formatEventTitle(event)}\n${details}`}
       subtitleLineCount={0}
       leading={isFinal ? <IconBadge icon="trophy" color="gold" /> : <IconBadge icon="podium" />}
+      trailing={
+        <Text variant="label" color={isFinal ? 'muted' : 'accentText'} isNumeric>
+          {isFinal
+            ? t('competitions.stages.final')
+            : t('calculator.progress', { doneCount, rowCount: event.rows.length })}
+        </Text>
+      }
       onPress={() => onSelect(competition)}
     />
   );

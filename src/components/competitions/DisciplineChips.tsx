@@ -11,6 +11,8 @@ type DisciplineChipsProps = {
   /** Limits the chips to the first rows of the event. */
   rowCount?: number;
   rowIndex: number;
+  /** Replaces the discipline's name on the selected chip. */
+  selectedLabel?: string;
   onChange: (rowIndex: number) => void;
 };
 
@@ -23,11 +25,16 @@ export const DisciplineChips = memo(function DisciplineChips({
   eventId,
   rowCount,
   rowIndex,
+  selectedLabel,
   onChange,
 }: DisciplineChipsProps) {
   const options = getEventDisciplines(getEvent(eventId))
     .slice(0, rowCount)
-    .map(({ id, name }, index) => ({ value: index, label: name, testID: `discipline-${id}` }));
+    .map(({ id, name }, index) => ({
+      value: index,
+      label: index === rowIndex ? (selectedLabel ?? name) : name,
+      testID: `discipline-${id}`,
+    }));
 
   return (
     <Container>

@@ -10,7 +10,7 @@ import type { CombinedEvent } from '../../domain/events/types';
 import { getElement } from '../../domain/lists';
 import { t } from '../../i18n';
 
-/** Returns "not started", "6 of 7 under way", "after 6 of 7", "provisional" or "final". */
+/** Returns "not started", "after 6 of 7", "provisional" or "final". */
 export function formatStage(
   event: CombinedEvent,
   { latestIndex, nextIndex }: Progress,
@@ -20,25 +20,24 @@ export function formatStage(
 
   const rowIndex = requestedIndex ?? latestIndex;
   const counts = { doneCount: rowIndex + 1, rowCount: event.rows.length };
-  if (rowIndex === nextIndex) return t('competitions.stages.underWay', counts);
+  if (rowIndex === nextIndex) return t('competitions.stages.provisional');
   if (counts.doneCount < counts.rowCount) return t('home.progress', counts);
   return t(nextIndex === null ? 'competitions.stages.final' : 'competitions.stages.provisional');
 }
 
 export function formatStandingsTitle(
   { eventId }: Competition,
-  { rowIndex, missingCount }: Standings,
+  { rowIndex, missingCount, isFinal }: Standings,
 ): string {
+  if (isFinal) return t('competitions.share.final');
+
   const disciplines = getEventDisciplines(getEvent(eventId));
   const values = {
     discipline: lowerFirst(getElement(disciplines, rowIndex).name),
     doneCount: rowIndex + 1,
     rowCount: disciplines.length,
   };
-  if (missingCount > 0) return t('competitions.share.provisional', values);
-  return values.doneCount < values.rowCount
-    ? t('competitions.share.standings', values)
-    : t('competitions.share.final');
+  return t(`competitions.share.${missingCount > 0 ? 'provisional' : 'standings'}`, values);
 }
 
 /** Lists the settings that a reader needs to reproduce the totals. */

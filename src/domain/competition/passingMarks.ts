@@ -83,17 +83,17 @@ export function findLeaderProjection(
 
 /**
  * Finds the worst mark that exceeds the leader's `finalTotal`, and so passes under every tie rule.
- * Returns null for the leader, and for an athlete who has any other set of rows left to contest.
+ * Returns null for the leader, and unless `rowIndex` is the athlete's only row left to contest.
  */
 export function findPassingMark(
   standing: Standing,
   { leader, rowIndex, isHandTimed, finalTotal }: LeaderProjection,
 ): RequiredMark | null {
+  if (standing.id === leader.id || standing.withdrawalIndex !== null) return null;
+
   const parameters = getElement(standing.rowParameters, rowIndex);
   const hasEntry = standing.entries[parameters.discipline.id] !== undefined;
-  if (standing.id === leader.id || hasEntry || findRemainingIndex(standing) !== rowIndex) {
-    return null;
-  }
+  if (hasEntry || findRemainingIndex(standing) !== rowIndex) return null;
 
   const points = finalTotal + 1 - standing.total;
   if (points > MAX_REALISTIC_POINTS) return { kind: 'unreachable' };

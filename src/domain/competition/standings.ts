@@ -22,6 +22,8 @@ export type Standings = {
   rows: Standing[];
   /** Blank marks up to `rowIndex`. The standings are provisional unless it is 0. */
   missingCount: number;
+  /** True if the totals include the event's last row and no mark is missing. */
+  isFinal: boolean;
 };
 
 type StandingsOptions = {
@@ -52,6 +54,9 @@ export function calculateStandings(
   );
   const rankedScores = rankScores(rankableScores, tieRule);
   const leaderTotal = rankedScores[0]?.total ?? 0;
+  const missingCount = sumBy(scores, ({ isWithdrawn, rowPoints }) =>
+    isWithdrawn ? 0 : rowPoints.filter((points) => points === null).length,
+  );
 
   return {
     rowIndex,
@@ -64,8 +69,7 @@ export function calculateStandings(
         gap: null,
       })),
     ],
-    missingCount: sumBy(scores, ({ isWithdrawn, rowPoints }) =>
-      isWithdrawn ? 0 : rowPoints.filter((points) => points === null).length,
-    ),
+    missingCount,
+    isFinal: missingCount === 0 && rowIndex + 1 === athletes[0]?.rowParameters.length,
   };
 }

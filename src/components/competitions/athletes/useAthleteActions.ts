@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { findGradableAge } from '../../../data/competitions';
 import {
   getRemainingCapacity,
   insertAthletes,
@@ -20,7 +21,7 @@ export function useAthleteActions(competitionId: string) {
   const store = useCollectionStore('competitions');
   const updateCompetition = useUpdateCompetition(competitionId);
 
-  /** Reads the store when called, because Undo runs after the calling sheet has closed. */
+  /** Reads the store when called, because the field or the edition can change before an Undo. */
   function insertWithinLimit(athletes: Athlete[], index?: number): boolean {
     const competition = store.getState().value.find(({ id }) => id === competitionId);
     if (!competition) return false;
@@ -28,7 +29,11 @@ export function useAthleteActions(competitionId: string) {
       showToast({ message: formatAthleteLimit(competition), isError: true });
       return false;
     }
-    return updateCompetition((current) => insertAthletes(current, athletes, index));
+    const gradableAthletes = athletes.map((athlete) => ({
+      ...athlete,
+      age: findGradableAge(competition, athlete.age),
+    }));
+    return updateCompetition((current) => insertAthletes(current, gradableAthletes, index));
   }
 
   function addAthletes(detailsList: AthleteDetails[]): boolean {

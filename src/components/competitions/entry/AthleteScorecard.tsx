@@ -11,7 +11,6 @@ import { summarizeScorecard } from '../../../domain/scorecard/summarizeScorecard
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { joinDetails } from '../../../i18n/formatText';
 import { spacing } from '../../../theme/tokens';
-import { ScorecardRow } from '../../calculator/ScorecardRow';
 import { TotalSummary } from '../../calculator/TotalSummary';
 import { Button } from '../../common/Button';
 import { Inset } from '../../common/Layout';
@@ -19,6 +18,7 @@ import { Screen } from '../../common/Screen';
 import { useScrollToActiveRow } from '../../marks/useScrollToActiveRow';
 import { formatAge, formatBib } from '../formatCompetition';
 import { CompetitionKeypad } from './CompetitionKeypad';
+import { DisciplineMarkRow } from './DisciplineMarkRow';
 import { createMarkCell, useCompetitionEntry } from './useCompetitionEntry';
 
 type AthleteScorecardProps = { competition: Competition; athlete: Athlete };
@@ -86,11 +86,11 @@ export function AthleteScorecard({ competition, athlete }: AthleteScorecardProps
             const isActive = index === markEntry.activeIndex;
             return (
               <View key={index} ref={isActive ? activeRowRef : null} collapsable={false}>
-                <ScorecardRow
-                  {...row}
+                <DisciplineMarkRow
+                  parameters={row.parameters}
+                  entry={row.entry}
+                  points={row.points}
                   index={index}
-                  mode="results"
-                  hasTargetColumn={false}
                   isHandTimed={handTimedDisciplineIds.includes(row.parameters.discipline.id)}
                   isActive={isActive}
                   input={isActive ? markEntry.input : null}

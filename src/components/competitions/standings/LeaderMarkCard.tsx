@@ -74,7 +74,7 @@ export function LeaderMarkCard({ competitionId, projection }: LeaderMarkCardProp
       <Text variant="title" weight="extraBold" color="accentText" isNumeric>
         {formatEntry(entry, discipline.kind)}
       </Text>
-      {isEditable && <Icon name="pencil" size={16} color="accentText" />}
+      {isEditable && <Icon name="create-outline" color="accentText" />}
     </Container>
   );
   if (!isEditable) return card;

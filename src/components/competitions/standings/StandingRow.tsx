@@ -42,6 +42,7 @@ type StandingRowProps = {
   standing: Standing;
   competition: Competition;
   projection: LeaderProjection | null;
+  isFinal: boolean;
   onSelect: (athleteId: string) => void;
 };
 
@@ -49,10 +50,12 @@ export const StandingRow = memo(function StandingRow({
   standing,
   competition,
   projection,
+  isFinal,
   onSelect,
 }: StandingRowProps) {
   const { t } = useTranslation();
-  const gap = formatGap(standing);
+  const gap =
+    isFinal && standing.rank === 1 ? t('competitions.standings.winner') : formatGap(standing);
   const details = joinDetails(
     formatBib(standing.bib),
     formatAge(standing.age, competition.editionId),

@@ -45,6 +45,7 @@ export function StandingsList({ competition, rowIndex }: StandingsListProps) {
           standing={standing}
           competition={competition}
           projection={projection}
+          isFinal={standings.isFinal}
           onSelect={openScorecard}
         />
       )}

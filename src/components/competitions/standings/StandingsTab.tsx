@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getProgress } from '../../../data/competitions';
 import { getEvent, getEventDisciplines } from '../../../data/events';
+import { getElement } from '../../../domain/lists';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
@@ -60,6 +61,9 @@ export function StandingsTab({ competition, onTabChange }: CompetitionTabProps) 
             label={t('competitions.standings.after')}
             eventId={competition.eventId}
             rowCount={latestIndex + 1}
+            selectedLabel={t('competitions.standings.afterDiscipline', {
+              discipline: lowerFirst(getElement(disciplines, rowIndex).name),
+            })}
             rowIndex={rowIndex}
             onChange={(index) => setSelectedIndex(index === latestIndex ? null : index)}
           />
