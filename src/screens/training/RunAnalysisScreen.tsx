@@ -1,12 +1,9 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
-import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
-import { VirtualList } from '../../components/common/VirtualList';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
-import { AnalysisSummary } from '../../components/training/analysis/AnalysisSummary';
-import { SplitRow } from '../../components/training/analysis/SplitRow';
+import { AnalysisList } from '../../components/training/analysis/AnalysisList';
 import { useSplitActions } from '../../components/training/analysis/useSplitActions';
 import { formatDistance } from '../../components/training/formatSession';
 import { formatTime } from '../../domain/marks/formatMark';
@@ -20,6 +17,8 @@ export function RunAnalysisScreen() {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const splits = useCollection('runSplits');
+  // Redrawing the chart must not delay the key press that commits a split.
+  const deferredSplits = useDeferredValue(splits);
   const { editSplit, importStopwatchRun, setAllDistances, clearSplits } = useSplitActions();
   const analysis = analyzeRun(splits);
   const isEmpty = splits.length === 0;
@@ -78,12 +77,6 @@ export function RunAnalysisScreen() {
     </>
   );
 
-  const summary = analysis ? (
-    <AnalysisSummary analysis={analysis} />
-  ) : (
-    <Notice message={t('training.analysis.needsMore')} />
-  );
-
   return (
     <Screen
       title={t('training.analysis.title')}
@@ -96,30 +89,7 @@ export function RunAnalysisScreen() {
       footer={footer}
       isScrollable={false}
     >
-      <VirtualList
-        sections={[
-          {
-            key: 'splits',
-            data: splits.map((split, index) => ({ id: String(index), split, index })),
-          },
-        ]}
-        header={isEmpty ? undefined : summary}
-        renderRow={({ split, index }) => (
-          <SplitRow
-            split={split}
-            index={index}
-            analysis={analysis}
-            onPress={() => editSplit(index)}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon="analytics"
-            title={t('training.analysis.empty.title')}
-            message={t('training.analysis.empty.message')}
-          />
-        }
-      />
+      <AnalysisList splits={deferredSplits} onEdit={editSplit} />
     </Screen>
   );
 }

@@ -8,13 +8,12 @@ import { analyzeRun } from '../../../domain/training/analyzeRun';
 import { MAX_SPLIT_COUNT } from '../../../domain/training/limits';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
 import { Notice } from '../../common/Notice';
-import { Keypad } from '../../keypad/Keypad';
-import { createSeparatorKey } from '../../keypad/keys';
 import { ConfirmSheet } from '../../sheets/ConfirmSheet';
 import { Sheet } from '../../sheets/Sheet';
 import { describeFade } from './describeAnalysis';
 import { DistanceChips } from './DistanceChips';
 import { SPLIT_ROW_HEIGHT, SplitInputRow } from './SplitInputRow';
+import { SplitKeypad } from './SplitKeypad';
 import { useSplitEntry } from './useSplitEntry';
 
 /** The number of rows kept in view above the active row. */
@@ -31,7 +30,7 @@ export function SplitEntrySheet({ initialIndex }: { initialIndex: number }) {
   const closeSheet = useCloseSheet();
   const listRef = useRef<FlatList<number>>(null);
   const entry = useSplitEntry(initialIndex);
-  const { splits, activeIndex, typeCharacter } = entry;
+  const { splits, activeIndex } = entry;
   const analysis = analyzeRun(splits);
 
   const scrollToActiveRow = useLatestCallback(() => {
@@ -52,9 +51,9 @@ export function SplitEntrySheet({ initialIndex }: { initialIndex: number }) {
     ),
   );
 
-  function finishEntry() {
+  const finishEntry = useLatestCallback(() => {
     if (entry.selectRow(activeIndex)) closeSheet();
-  }
+  });
 
   return (
     <Sheet
@@ -77,19 +76,11 @@ export function SplitEntrySheet({ initialIndex }: { initialIndex: number }) {
         )
       }
       keypad={
-        <Keypad
-          onCharacter={typeCharacter}
+        <SplitKeypad
+          onCharacter={entry.typeCharacter}
           onBackspace={entry.pressBackspace}
           onEnter={entry.pressEnter}
-          enterText={t('training.analysis.next')}
-          leftKey={createSeparatorKey('colon', typeCharacter)}
-          rightKey={createSeparatorKey('decimal', typeCharacter)}
-          sideKey={{
-            testID: 'key-done',
-            variant: 'function',
-            text: t('common.done'),
-            onPress: finishEntry,
-          }}
+          onDone={finishEntry}
         />
       }
     >

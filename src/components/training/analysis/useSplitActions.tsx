@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { MAX_SPLIT_COUNT } from '../../../domain/training/limits';
 import { convertLaps, getDefaultDistance } from '../../../domain/training/runSplits';
 import type { RunSplit } from '../../../domain/training/types';
@@ -44,12 +45,14 @@ export function useSplitActions() {
     );
   }
 
+  const editSplit = useLatestCallback((index: number) => {
+    // A pending Undo would replace the splits while they are being edited.
+    hideToast();
+    openSheet(<SplitEntrySheet initialIndex={index} />);
+  });
+
   return {
-    editSplit(index: number) {
-      // A pending Undo would replace the splits while they are being edited.
-      hideToast();
-      openSheet(<SplitEntrySheet initialIndex={index} />);
-    },
+    editSplit,
     importStopwatchRun: () => openSheet(<StopwatchRunSheet onSelect={importLaps} />),
     setAllDistances: () =>
       requestDistance((distanceM) =>
