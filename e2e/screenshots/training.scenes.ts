@@ -1,4 +1,5 @@
-import { test } from '../fixtures';
+import times from 'lodash/times';
+import { expect, test } from '../fixtures';
 
 const LONG_NAME = 'General preparation strength circuit for the second half of the winter block';
 
@@ -141,4 +142,15 @@ test('run analysis', async ({ app }) => {
   await app.press('key-done');
   await app.getElement('split-3').scrollIntoViewIfNeeded();
   await app.captureScreenshot('training-analysis-splits');
+});
+
+test('a run of 25 laps', async ({ app }) => {
+  await app.launch();
+  await app.press('home-tile-training', 'training-tools', 'tool-analysis', 'splits-add');
+  await app.pressKeys(times(25, (index) => 8200 + index * 9 + (index % 4) * 35).join(''));
+  await app.captureScreenshot('training-long-analysis-entry');
+  await app.press('key-done');
+  await app.captureScreenshot('training-long-analysis');
+  await app.press('splits-add');
+  await expect(app.getElement('split-input-25')).toBeInViewport();
 });

@@ -112,6 +112,16 @@ test('a split can be deleted', async () => {
   expect(readTimes(app)).toEqual([6000, 6400, 6300]);
 });
 
+test('leaving a split retyped as zero deletes it and keeps a row active', async () => {
+  const app = await openAnalysis({ runSplits: SPLITS });
+  await press('split-3', 'key-0');
+
+  await press('split-input-4');
+
+  expect(readTimes(app)).toEqual([6000, 5900, 6400]);
+  expect(screen.getByTestId('split-input-3')).toBeSelected();
+});
+
 test('one distance can be set for all splits', async () => {
   await openAnalysis({ runSplits: SPLITS });
 

@@ -122,6 +122,14 @@ test('going back with unsaved changes asks first', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('discarding changes returns to the unchanged session', async () => {
+  await openEditor(WEIGHTS);
+
+  await press('item-1', 'form-delete', 'header-back', 'confirm-accept');
+
+  expect(screen.getByTestId('library-weights')).toHaveTextContent(/2 exercises/);
+});
+
 test('saving returns to the library without a question', async () => {
   await openEditor(RUN);
   await typeText('session-name', 'Special endurance');

@@ -94,6 +94,7 @@ export function SessionEditorScreen({ route }: SessionEditorScreenProps) {
         <Button
           testID="session-save"
           label={t('training.editor.save')}
+          disabled={isSaved}
           onPress={() => void submitForm()}
         />
       }

@@ -46,16 +46,20 @@ export function useSplitEntry(initialIndex: number) {
     else setNewDistanceM(distanceM);
   });
 
-  /** Advances unless the row would be blank, because a run has no gaps. */
+  // Blank input such as "0" deletes its split. Later rows then move up, so the index must not change.
+  const isInputBlank =
+    input !== null &&
+    activeIndex !== null &&
+    parseMark(input.text, createSplitDiscipline(getDistance(activeIndex))).kind === 'blank';
+
+  const selectRow = useLatestCallback((index: number | null) =>
+    isInputBlank ? markEntry.commitEntry(undefined) : markEntry.selectRow(index),
+  );
+
   const pressEnter = useLatestCallback(() => {
-    if (activeIndex === null) return;
-    const discipline = createSplitDiscipline(getDistance(activeIndex));
-    const isBlank = input
-      ? parseMark(input.text, discipline).kind === 'blank'
-      : !splits[activeIndex];
-    if (isBlank) markEntry.commitEntry(undefined);
-    else markEntry.pressEnter();
+    if (isInputBlank) markEntry.commitEntry(undefined);
+    else if (input || activeIndex !== splits.length) markEntry.pressEnter();
   });
 
-  return { ...markEntry, pressEnter, splits, getDistance, setDistance };
+  return { ...markEntry, selectRow, pressEnter, splits, getDistance, setDistance };
 }

@@ -45,8 +45,12 @@ const BlankCell = styled.View`
 
 const Legend = styled(Row)`
   flex-wrap: wrap;
-  column-gap: ${spacing.md}px;
-  padding: ${spacing.xs}px ${spacing.sm}px;
+  column-gap: 2px;
+  padding: ${spacing.xs}px 0;
+`;
+
+const LegendItem = styled(Row)`
+  gap: 2px;
 `;
 
 function listTypes(activities: Activity[] = []): ActivityType[] {
@@ -118,9 +122,9 @@ export function MonthCalendar({
           )}
         </Row>
       ))}
-      <Legend $justify="center" aria-hidden>
+      <Legend $justify="space-evenly" aria-hidden>
         {listTypes(activities).map((type) => (
-          <Row key={type} $gap="xs">
+          <LegendItem key={type}>
             <Icon
               name={ACTIVITY_STYLES[type].marker}
               size={MARKER_SIZE}
@@ -129,7 +133,7 @@ export function MonthCalendar({
             <Text variant="micro" color="muted">
               {t(`training.types.${type}`)}
             </Text>
-          </Row>
+          </LegendItem>
         ))}
       </Legend>
     </Container>
