@@ -10,7 +10,7 @@ import { fonts, spacing, textStyles } from '../../theme/tokens';
 
 const HEIGHT = 164;
 const PLOT = { top: 12, bottom: 124, baseline: 142, left: 60, rightInset: 10 };
-/** Above this count, only every nth split has a number and a dot. */
+/** Above this count, only every nth split has a number, and only highlights have a dot. */
 const MAX_TICK_COUNT = 12;
 
 type PaceChartProps = {
@@ -88,7 +88,7 @@ export function PaceChart({ paces, meanPace, getHighlightColor, label }: PaceCha
             strokeLinejoin="round"
           />
           {points
-            .filter(({ isTick, highlightColor }) => isTick || highlightColor)
+            .filter(({ highlightColor }) => tickInterval === 1 || highlightColor)
             .map(({ number, x, y, highlightColor }) => (
               <Circle
                 key={number}

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
@@ -10,18 +10,21 @@ import { formatTime } from '../../domain/marks/formatMark';
 import { analyzeRun } from '../../domain/training/analyzeRun';
 import { MAX_SPLIT_COUNT } from '../../domain/training/limits';
 import { useCollection } from '../../hooks/useCollection';
-import { useOpenSheet } from '../../hooks/useSheet';
+import { useOpenSheet, useTopSheetId } from '../../hooks/useSheet';
 import { joinDetails } from '../../i18n/formatText';
 
 export function RunAnalysisScreen() {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const splits = useCollection('runSplits');
-  // Redrawing the chart must not delay the key press that commits a split.
-  const deferredSplits = useDeferredValue(splits);
   const { editSplit, importStopwatchRun, setAllDistances, clearSplits } = useSplitActions();
   const analysis = analyzeRun(splits);
   const isEmpty = splits.length === 0;
+
+  // The list keeps its splits while a sheet covers it, so that typing does not redraw the chart.
+  const isCovered = useTopSheetId() !== null;
+  const [listedSplits, setListedSplits] = useState(splits);
+  if (!isCovered && listedSplits !== splits) setListedSplits(splits);
 
   const menuSheet = (
     <MenuSheet
@@ -89,7 +92,7 @@ export function RunAnalysisScreen() {
       footer={footer}
       isScrollable={false}
     >
-      <AnalysisList splits={deferredSplits} onEdit={editSplit} />
+      <AnalysisList splits={listedSplits} onEdit={editSplit} />
     </Screen>
   );
 }
