@@ -1,8 +1,10 @@
 import { format } from 'date-fns/format';
+import { findCountry } from '../data/countries';
 import { getEdition } from '../data/editions';
 import { parseCalendarDate, type CalendarDate } from '../domain/dates';
 import type { CombinedEvent } from '../domain/events/types';
 import type { AgeGrading } from '../domain/scoring/ageGrading';
+import { formatEventSex } from './formatEventSex';
 import { t } from '.';
 
 /** Displayed instead of a missing mark, score or rank. */
@@ -25,10 +27,16 @@ export function formatAgeGrading({ age, editionId }: AgeGrading): string {
 
 /** Formats the sex and age group of `event`: "Men · Senior". */
 export function formatEventDivision(event: CombinedEvent): string {
-  return joinDetails(t(`events.sexes.${event.sex}`), event.ageGroup);
+  return joinDetails(formatEventSex(event), event.ageGroup);
 }
 
-/** Formats `event` as "Decathlon · Men", adding the age group unless it is senior. */
-export function formatEventTitle({ name, sex, ageGroup }: CombinedEvent): string {
-  return joinDetails(name, t(`events.sexes.${sex}`), ageGroup !== 'Senior' && ageGroup);
+/** Formats `event` as "Decathlon · Men", adding the age group unless senior, and any country. */
+export function formatEventTitle(event: CombinedEvent): string {
+  const { name, ageGroup, country } = event;
+  return joinDetails(
+    name,
+    formatEventSex(event),
+    ageGroup !== 'Senior' && ageGroup,
+    findCountry(country)?.name,
+  );
 }

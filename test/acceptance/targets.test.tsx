@@ -99,3 +99,13 @@ test('the stats sheet summarizes the rows that are done', async () => {
   expect(screen.getByTestId('stats-sprints')).toHaveTextContent(/2669 · 36%/);
   expect(screen.getByTestId('stats-distance')).toHaveTextContent(/Not scored yet/);
 });
+
+test('a mark beyond the plausible range is not realistic where no world record exists', async () => {
+  const eventId = 'de-u12-m-triathlon';
+  await openCalculator({
+    eventId,
+    draft: { entries: createEntries([800, 400], eventId), targetTotal: 1700 },
+  });
+
+  expect(screen.getByTestId('requirement')).toHaveTextContent(/not realistic/);
+});

@@ -10,6 +10,7 @@ import {
 import { isBeyondWorldRecord } from '../../domain/scoring/worldRecord';
 import { useProfile } from '../../hooks/useProfile';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { formatRangeWarning } from '../../i18n/formatRangeWarning';
 import { joinDetails } from '../../i18n/formatText';
 import { describeRow } from '../calculator/describeRow';
 import { Button } from '../common/Button';
@@ -64,8 +65,9 @@ export function ReverseResult({
         detail={joinDetails(
           describeRow({ mark, isHandTimed }, parameters, units),
           scoredPoints !== points && t('marks.points', { count: scoredPoints }),
-          isBeyondWorldRecord(mark, parameters, event.sex, isHandTimed) &&
-            t('reverse.beyondRecord'),
+          isBeyondWorldRecord(mark, parameters, event.sex, isHandTimed)
+            ? t('reverse.beyondRecord')
+            : formatRangeWarning(mark, parameters.discipline),
         )}
       />
       {parameters.discipline.group === 'distance' ? (

@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import {
   findRequiredMark,
   MAX_REALISTIC_POINTS,
@@ -24,7 +25,13 @@ function findOutcome(
 ): Requirement['outcome'] {
   if (points <= 0) return { kind: 'reached' };
   if (points > MAX_REALISTIC_POINTS) return { kind: 'unrealistic' };
-  return findRequiredMark(points, parameters, isHandTimed);
+  const required = findRequiredMark(points, parameters, isHandTimed);
+  const { kind, plausibleMin, plausibleMax, worldRecord } = parameters.discipline;
+  if (required.kind !== 'mark' || !isEmpty(worldRecord)) return required;
+
+  // Without a world record to compare with, the plausible range bounds what is realistic.
+  const isTooGood = kind === 'track' ? required.mark < plausibleMin : required.mark > plausibleMax;
+  return isTooGood ? { kind: 'unrealistic' } : required;
 }
 
 /** Returns null unless there is a target total and exactly one row remains. */

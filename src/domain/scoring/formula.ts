@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import type { DisciplineKind } from '../events/types';
 import type { Mark } from '../marks/types';
 
@@ -10,6 +11,9 @@ type Segment = {
   slope: number;
 };
 
+/** A formula lists its thresholds worst first. */
+type Threshold = [mark: number, points: number];
+
 type Constants = { A: number; B: number; C: number };
 type PowerModel = Constants & { model: 'power'; unit: 's' | 'm' | 'cm'; bonus?: number };
 
@@ -18,7 +22,7 @@ export type Formula = { id: string; markFactor?: number; handTimingOffset?: numb
   | (Constants & { model: 'reciprocal' })
   | (Constants & { model: 'square-root'; segments?: Segment[] })
   | { model: 'linear'; segments: Segment[]; minPoints?: number; maxPoints?: number }
-  | { model: 'lookup'; thresholds: [mark: number, points: number][] }
+  | { model: 'lookup'; thresholds: Threshold[] }
 );
 
 /** Keeps a value that is an integer in exact arithmetic from flooring to the integer below. */
@@ -52,8 +56,11 @@ function evaluateModel(formula: Formula, mark: Mark, isTrack: boolean): number {
       return clamp(evaluateSegments(segments, x) ?? 0, minPoints, maxPoints);
     }
     case 'lookup': {
-      const reached = formula.thresholds.findLast(([limit]) => (isTrack ? x <= limit : x >= limit));
-      return reached?.[1] ?? 0;
+      const { thresholds } = formula;
+      const reachedCount = sortedLastIndexBy<Threshold>(thresholds, [x, 0], ([limit]) =>
+        isTrack ? -limit : limit,
+      );
+      return thresholds[reachedCount - 1]?.[1] ?? 0;
     }
   }
 }
