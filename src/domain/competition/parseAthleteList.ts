@@ -18,6 +18,8 @@ const NUMBER_PATTERN = /^[#(]?([a-z]{0,2}\d+[a-z]?)[.):]?$/i;
 const BULLET_PATTERN = /^ *[-–•*] +/;
 const LIST_NUMBER_PATTERN = /^\d+[.)] /;
 
+const MAX_TITLE_LINE_COUNT = 3;
+
 const COLUMN_PATTERNS = {
   name: /^((athlete|full|first|last|given|family)[ _]?)?names?$|^(athletes?|competitor|forename|surname)$/i,
   bib: /^(bib|(bib[ _]?)?(no\.?|nr\.?|number|#))$/i,
@@ -61,7 +63,7 @@ function readByHeader(line: string, header: string, hasAges: boolean): AthleteFi
     compact(cells.filter((_cell, index) => pattern.test(labels[index] ?? ''))).join(' ');
   return {
     name: readColumns(COLUMN_PATTERNS.name),
-    bib: readColumns(COLUMN_PATTERNS.bib).replace(NUMBER_PATTERN, '$1'),
+    bib: readColumns(COLUMN_PATTERNS.bib).replaceAll(' ', '').replace(NUMBER_PATTERN, '$1'),
     age: hasAges ? readColumns(COLUMN_PATTERNS.age) : '',
   };
 }
@@ -104,10 +106,9 @@ export function parseAthleteList(text: string, hasAges: boolean): ParsedLine[] {
   });
 }
 
-/** Returns the first line if it alone has no bib: it is either a title or an athlete. */
-export function findPossibleTitle([firstLine, ...otherLines]: ParsedLine[]): ParsedLine | null {
-  const isPlainText =
-    firstLine !== undefined && !firstLine.fields?.bib && !/[\t;,]/.test(firstLine.text);
-  const areOthersNumbered = otherLines.length > 0 && otherLines.every(({ fields }) => fields?.bib);
-  return isPlainText && areOthersNumbered ? firstLine : null;
+/** Returns the few lines above the first bib, each of which is either a title or an athlete. */
+export function findPossibleTitles(lines: ParsedLine[]): ParsedLine[] {
+  const firstBibIndex = lines.findIndex(({ fields }) => fields?.bib);
+  if (firstBibIndex === -1 || firstBibIndex > MAX_TITLE_LINE_COUNT) return [];
+  return lines.slice(0, firstBibIndex).filter(({ fields }) => fields !== null);
 }

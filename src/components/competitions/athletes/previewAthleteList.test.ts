@@ -11,14 +11,14 @@ test.each([
   expect(previewAthleteList(text, competition).invalidLines[0].error).toBe(expectedError);
 });
 
-test('queries a first line that alone has no bib', () => {
+test('queries a line above the first bib', () => {
   const preview = previewAthleteList('Start list\n14, Athlete A', createCompetition());
 
   expect(preview.invalidLines[0].error).toMatch(/Line 1: is this a heading/);
 });
 
-test('accepts a first line without a bib that ends with a comma', () => {
-  const preview = previewAthleteList('Athlete B,\n14, Athlete A', createCompetition());
+test('accepts a later line without a bib', () => {
+  const preview = previewAthleteList('14, Athlete A\nAthlete B', createCompetition());
 
   expect(preview.validLines).toHaveLength(2);
 });

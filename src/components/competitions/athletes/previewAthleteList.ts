@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { MAX_BIB_LENGTH } from '../../../domain/competition/bibs';
 import { getRemainingCapacity } from '../../../domain/competition/editCompetition';
 import {
-  findPossibleTitle,
+  findPossibleTitles,
   parseAthleteList,
   type ParsedLine,
 } from '../../../domain/competition/parseAthleteList';
@@ -18,6 +18,8 @@ import { createAthleteFormSchema } from './athleteFormSchema';
 
 /** Allows 200 characters a line, so that a spreadsheet's other columns fit. */
 const MAX_TEXT_LENGTH = MAX_ATHLETE_COUNT * 200;
+/** Allows for blank lines and headers between the athletes. */
+const MAX_LINE_COUNT = MAX_ATHLETE_COUNT * 3;
 
 export type ValidLine = { id: string; athlete: AthleteDetails };
 export type InvalidLine = { id: string; text: string; error: string };
@@ -60,7 +62,7 @@ function validateLine(
 /** Parses `text` and validates each line with the rules of the athlete form. */
 export function previewAthleteList(text: string, competition: Competition): AthleteListPreview {
   const refuseList = (error: string) => ({ validLines: [], invalidLines: [], error });
-  if (text.length > MAX_TEXT_LENGTH) {
+  if (text.length > MAX_TEXT_LENGTH || text.trim().split('\n').length > MAX_LINE_COUNT) {
     return refuseList(t('competitions.paste.tooLong', { max: MAX_ATHLETE_COUNT }));
   }
 
@@ -70,9 +72,9 @@ export function previewAthleteList(text: string, competition: Competition): Athl
   }
 
   const schema = createAthleteFormSchema(competition);
-  const possibleTitle = findPossibleTitle(parsedLines);
+  const possibleTitles = findPossibleTitles(parsedLines);
   const lines = parsedLines.map((line) =>
-    line === possibleTitle
+    possibleTitles.includes(line)
       ? refuseLine(line, t('competitions.paste.errors.title'))
       : validateLine(line, schema),
   );
