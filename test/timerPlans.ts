@@ -6,9 +6,9 @@ export const THREE_STATIONS = [
 
 /** With the defaults, a round lasts 100 s, and the plan 90 s after its lead-in. */
 export function createCircuitPlan(fields = {}) {
-  return { kind: 'circuit', name: '', stations: THREE_STATIONS, rounds: 1, ...fields };
+  return { kind: 'circuit', name: '', stations: THREE_STATIONS, roundCount: 1, ...fields };
 }
 
-export function createRepeatPlan(intervalsS, rounds) {
-  return { kind: 'repeat', name: '', intervalsS, rounds };
+export function createRepeatPlan(intervalsS, roundCount) {
+  return { kind: 'repeat', name: '', intervalsS, roundCount };
 }

@@ -4,7 +4,7 @@ export const RUN = {
   id: 'run',
   type: 'run',
   name: 'Speed endurance',
-  rounds: 1,
+  roundCount: 1,
   items: [{ label: '', reps: 6, distanceM: 300, restS: 180, recoveryType: 'walk' }],
 };
 
@@ -12,7 +12,7 @@ export const CIRCUIT = {
   id: 'circuit',
   type: 'circuit',
   name: 'Core circuit',
-  rounds: 3,
+  roundCount: 3,
   items: [
     { label: 'Plank', workS: 40, restS: 20 },
     { label: 'V-sits', workS: 45, restS: 10 },
@@ -23,7 +23,7 @@ export const WEIGHTS = {
   id: 'weights',
   type: 'weight',
   name: 'Max strength',
-  rounds: 1,
+  roundCount: 1,
   items: [
     { label: 'Back squat', sets: 4, reps: 5, loadKg: 100 },
     { label: 'Pull-ups', sets: 3, reps: 8 },
@@ -34,14 +34,14 @@ export const WARM_UP = {
   id: 'warm-up',
   type: 'warmup',
   name: 'Track warm-up',
-  rounds: 1,
+  roundCount: 1,
   items: [{ label: 'Easy jog', workS: 300 }],
 };
 
-export function createPlannedEntry(session, date = TODAY) {
+export function createPlannedSession(session, date = TODAY) {
   return { id: `${session.id}-${date}`, date, sessionId: session.id };
 }
 
-export function createDoneEntry({ id, ...session }, date = TODAY, note = '') {
-  return { ...createPlannedEntry({ id }, date), completion: { note, session } };
+export function createDoneSession({ id, ...session }, date = TODAY, note = '') {
+  return { ...createPlannedSession({ id }, date), completion: { note, session } };
 }

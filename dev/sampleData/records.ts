@@ -1,12 +1,11 @@
 import range from 'lodash/range';
 import { getEvent, getEventDisciplines } from '../../src/data/events';
-import { createComparator } from '../../src/data/recordsEquipment';
-import { extractSetResults } from '../../src/data/recordsFromSets';
-import { addCalendarDays, type CalendarDate } from '../../src/domain/dates';
+import { createComparator } from '../../src/data/records/equipment';
+import { extractSetResults } from '../../src/data/records/fromSets';
+import { addCalendarDays, getYear, type CalendarDate } from '../../src/domain/dates';
 import { getElement } from '../../src/domain/lists';
 import { DEFAULT_PROFILE } from '../../src/domain/profile';
 import { createBest } from '../../src/domain/records/mergeSetResults';
-import { getYear } from '../../src/domain/records/performances';
 import { calculateProgressions } from '../../src/domain/records/progression';
 import {
   isTotal,

@@ -57,9 +57,9 @@ function createLargeSamples(today: CalendarDate): SampleData {
       id: `preset-${index}`,
       name: `Winter endurance, week ${index + 1}`,
       intervalsS: [3600, 300, 900, 120],
-      rounds: index + 1,
+      roundCount: index + 1,
     })),
-    timerSettings: { circuit: { stations, rounds: 12 } },
+    timerSettings: { circuit: { stations, roundCount: 12 } },
   };
 }
 
@@ -68,13 +68,13 @@ export function createTimerSamples({ size, today }: SampleOptions): SampleData {
   return {
     stopwatchRuns: createRuns(RUN_SAMPLES, today),
     repeatPresets: [
-      { id: 'preset-tabata', name: 'Tabata', intervalsS: [20, 10], rounds: 8 },
-      { id: 'preset-200s', name: '200s on 2:00', intervalsS: [30, 90], rounds: 8 },
-      { id: 'preset-fartlek', name: 'Fartlek', intervalsS: [30, 20, 10, 60], rounds: 5 },
+      { id: 'preset-tabata', name: 'Tabata', intervalsS: [20, 10], roundCount: 8 },
+      { id: 'preset-200s', name: '200s on 2:00', intervalsS: [30, 90], roundCount: 8 },
+      { id: 'preset-fartlek', name: 'Fartlek', intervalsS: [30, 20, 10, 60], roundCount: 5 },
     ],
     timerSettings: {
       circuit: {
-        rounds: 3,
+        roundCount: 3,
         stations: ['Press-ups', 'Hurdle hops', 'Side plank', 'Medicine ball throws', 'Lunges'].map(
           (label) => ({ label, workS: 40, restS: 20 }),
         ),

@@ -9,7 +9,7 @@ const WARM_UP: Session = {
   id: 'session-warm-up',
   type: 'warmup',
   name: 'Track warm-up',
-  rounds: 1,
+  roundCount: 1,
   items: [
     { label: 'Easy jog', distanceM: 800, workS: 300 },
     { label: 'Mobility', workS: 480 },
@@ -22,7 +22,7 @@ const SPEED_ENDURANCE: Session = {
   id: 'session-300s',
   type: 'run',
   name: '6 × 300 m',
-  rounds: 1,
+  roundCount: 1,
   items: [{ label: 'In 46 to 48', reps: 6, distanceM: 300, restS: 180, recoveryType: 'walk' }],
 };
 
@@ -30,7 +30,7 @@ const ACCELERATION: Session = {
   id: 'session-acceleration',
   type: 'run',
   name: 'Acceleration',
-  rounds: 1,
+  roundCount: 1,
   items: [
     { label: 'From blocks', reps: 4, distanceM: 30, restS: 180, recoveryType: 'rest' },
     { label: 'Rolling start', reps: 3, distanceM: 60, restS: 300, recoveryType: 'rest' },
@@ -41,7 +41,7 @@ const CORE_CIRCUIT: Session = {
   id: 'session-core',
   type: 'circuit',
   name: 'Core circuit',
-  rounds: 3,
+  roundCount: 3,
   items: [
     'Front plank',
     'V-sits',
@@ -56,7 +56,7 @@ const STRENGTH: Session = {
   id: 'session-strength',
   type: 'weight',
   name: 'Max strength',
-  rounds: 1,
+  roundCount: 1,
   items: [
     { label: 'Power clean', sets: 5, reps: 3, loadKg: 92.5, restS: 180 },
     { label: 'Back squat', sets: 4, reps: 5, loadKg: 130, restS: 180 },
@@ -80,7 +80,7 @@ const PAST_DAY_COUNTS = { sample: 56, large: 3465 };
 const FUTURE_DAY_COUNT = 35;
 const LARGE_COPY_COUNT = 40;
 
-function createDayEntries(today: CalendarDate, dayOffset: number): ScheduledSession[] {
+function createDaySchedule(today: CalendarDate, dayOffset: number): ScheduledSession[] {
   const date = addCalendarDays(today, dayOffset);
   const weekday = getISODay(parseCalendarDate(date));
   const sessions = dayOffset === 0 ? TODAY_PLAN : (WEEKLY_PLAN[weekday] ?? []);
@@ -112,7 +112,7 @@ export function createTrainingSamples({ size, today }: SampleOptions): SampleDat
   return {
     sessions: size === 'large' ? [...SESSIONS, ...copySessions(LARGE_COPY_COUNT)] : SESSIONS,
     scheduledSessions: range(-PAST_DAY_COUNTS[size], FUTURE_DAY_COUNT).flatMap((dayOffset) =>
-      createDayEntries(today, dayOffset),
+      createDaySchedule(today, dayOffset),
     ),
     runSplits: [4620, 4585, 4660, 4712, 4839, 4795].map((time) => ({ distanceM: 300, time })),
   };

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -18,6 +19,15 @@ export function parseCalendarDate(date: CalendarDate): Date {
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
+
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Negative if `date` is before `today`. */
+export function countDaysUntil(date: CalendarDate, today: CalendarDate): number {
+  return differenceInCalendarDays(parseCalendarDate(date), parseCalendarDate(today));
 }
 
 export function isCalendarDate(text: string): boolean {

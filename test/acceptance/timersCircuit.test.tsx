@@ -9,7 +9,7 @@ import { CIRCUIT, RUN } from '../trainingSessions';
 const FINISH_MS = LEAD_IN_MS + 90_000;
 
 function openCircuit(profile = {}) {
-  const timerSettings = { circuit: { stations: THREE_STATIONS, rounds: 1 } };
+  const timerSettings = { circuit: { stations: THREE_STATIONS, roundCount: 1 } };
   return openTimer('CircuitTimer', { profile, data: { timerSettings } });
 }
 

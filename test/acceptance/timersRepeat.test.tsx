@@ -4,10 +4,12 @@ import { LEAD_IN_MS } from '../../src/domain/timers/phases';
 import { advanceTime, press, pressByName, pressKeys, typeText } from '../actions';
 import { openTimer } from '../timers';
 
-const tabata = { id: 'tabata', name: 'Tabata', intervalsS: [20, 10], rounds: 8 };
+const tabata = { id: 'tabata', name: 'Tabata', intervalsS: [20, 10], roundCount: 8 };
 
-function openRepeatTimer(intervalsS, rounds) {
-  return openTimer('RepeatTimer', { data: { timerSettings: { repeat: { intervalsS, rounds } } } });
+function openRepeatTimer(intervalsS, roundCount) {
+  return openTimer('RepeatTimer', {
+    data: { timerSettings: { repeat: { intervalsS, roundCount } } },
+  });
 }
 
 async function loadTabata() {
@@ -103,7 +105,7 @@ describe('presets', () => {
     await pressByName('Increase Rounds');
     await press('form-submit');
 
-    expect(app.readStored('repeatPresets')).toEqual([{ ...tabata, rounds: 9 }]);
+    expect(app.readStored('repeatPresets')).toEqual([{ ...tabata, roundCount: 9 }]);
   });
 
   test('removes an interval from a preset', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { press, pressByName, pressKeys, typeText } from '../actions';
 import { openTraining } from '../training';
-import { CIRCUIT, createPlannedEntry, RUN, WEIGHTS } from '../trainingSessions';
+import { CIRCUIT, createPlannedSession, RUN, WEIGHTS } from '../trainingSessions';
 
 async function openLibrary(sessions = [], profile = {}) {
   const app = await openTraining({ sessions }, profile);
@@ -151,7 +151,10 @@ test('a duplicate is saved beside the original', async () => {
 });
 
 test('deleting a session also removes its planned days', async () => {
-  const app = await openTraining({ sessions: [RUN], scheduledSessions: [createPlannedEntry(RUN)] });
+  const app = await openTraining({
+    sessions: [RUN],
+    scheduledSessions: [createPlannedSession(RUN)],
+  });
 
   await press('training-sessions', 'library-run', 'session-delete', 'confirm-accept');
 
@@ -184,5 +187,8 @@ test('one tap starts the circuit timer with the stations of a session', async ()
   await pressByName('Start Core circuit');
 
   expect(screen.getByTestId('tab-CircuitTimer')).toBeSelected();
-  expect(app.readStored('intervalRun').plan).toMatchObject({ rounds: 3, stations: CIRCUIT.items });
+  expect(app.readStored('intervalRun').plan).toMatchObject({
+    roundCount: 3,
+    stations: CIRCUIT.items,
+  });
 });

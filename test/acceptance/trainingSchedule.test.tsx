@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { press, pressByName, typeText } from '../actions';
 import { renderApp } from '../renderApp';
 import { openTraining } from '../training';
-import { CIRCUIT, createDoneEntry, createPlannedEntry, RUN, TODAY } from '../trainingSessions';
+import { CIRCUIT, createDoneSession, createPlannedSession, RUN, TODAY } from '../trainingSessions';
 
-const WEEKLY_ENTRIES = ['2027-06-02', TODAY, '2027-06-16'].map((date) => ({
-  ...createPlannedEntry(RUN, date),
+const WEEKLY_SESSIONS = ['2027-06-02', TODAY, '2027-06-16'].map((date) => ({
+  ...createPlannedSession(RUN, date),
   seriesId: 'series',
 }));
 
@@ -46,7 +46,7 @@ test('a session written from the calendar is scheduled on the selected day', asy
   expect(readDates(app)).toEqual(['2027-06-15']);
 });
 
-test('a weekly repeat adds one entry for each week', async () => {
+test('a weekly repeat adds one scheduled session for each week', async () => {
   const app = await openSchedule();
   await press('training-sessions', 'library-run', 'session-schedule', 'schedule-repeat');
   await pressByName('Decrease Weeks');
@@ -57,7 +57,7 @@ test('a weekly repeat adds one entry for each week', async () => {
 });
 
 test('the next month shows its own sessions', async () => {
-  await openSchedule([createPlannedEntry(RUN, '2027-07-20')]);
+  await openSchedule([createPlannedSession(RUN, '2027-07-20')]);
 
   await press('calendar-next');
 
@@ -89,7 +89,7 @@ test('a scheduled competition opens the competition schedule', async () => {
 });
 
 test('one tap marks a session as done', async () => {
-  await openSchedule([createPlannedEntry(RUN)]);
+  await openSchedule([createPlannedSession(RUN)]);
 
   await press('entry-checkbox-run');
 
@@ -97,7 +97,7 @@ test('one tap marks a session as done', async () => {
 });
 
 test('a session done with a note keeps it after a restart', async () => {
-  const app = await openSchedule([createPlannedEntry(RUN)]);
+  const app = await openSchedule([createPlannedSession(RUN)]);
   await press('entry-run', 'entry-complete');
   await typeText('entry-note', 'Windy');
   await press('form-submit');
@@ -110,17 +110,17 @@ test('a session done with a note keeps it after a restart', async () => {
 
 describe('after the library session is edited', () => {
   beforeEach(async () => {
-    await openSchedule(WEEKLY_ENTRIES);
+    await openSchedule(WEEKLY_SESSIONS);
     await press('entry-checkbox-run', 'training-sessions', 'library-run', 'session-edit', 'item-0');
     await typeText('field-reps', '4');
     await press('form-submit', 'session-save', 'training-schedule');
   });
 
-  test('a done entry is unchanged', () => {
+  test('a done session is unchanged', () => {
     expect(screen.getByTestId('entry-run')).toHaveTextContent(/6 reps · 1800 m/);
   });
 
-  test('a done entry is unchanged by a new note', async () => {
+  test('a done session is unchanged by a new note', async () => {
     await press('entry-run', 'entry-complete');
     await typeText('entry-note', 'Windy');
     await press('form-submit');
@@ -128,7 +128,7 @@ describe('after the library session is edited', () => {
     expect(screen.getByTestId('entry-run')).toHaveTextContent(/6 reps · 1800 m · Windy/);
   });
 
-  test('a planned entry follows the edit', async () => {
+  test('a planned session follows the edit', async () => {
     await press('day-2027-06-16');
 
     expect(screen.getByTestId('entry-run')).toHaveTextContent(/4 reps · 1200 m/);
@@ -137,24 +137,24 @@ describe('after the library session is edited', () => {
 
 describe('after the library session is deleted', () => {
   beforeEach(async () => {
-    await openSchedule([createDoneEntry(RUN)]);
+    await openSchedule([createDoneSession(RUN)]);
     await press('training-sessions', 'library-run', 'session-delete', 'confirm-accept');
     await press('training-schedule');
   });
 
-  test('a done entry remains', () => {
+  test('a done session remains', () => {
     expect(screen.getByTestId('entry-run')).toHaveTextContent(/6 reps · 1800 m/);
   });
 
-  test('a done entry cannot be lost by unticking it', async () => {
+  test('a done session cannot be lost by unticking it', async () => {
     await press('entry-checkbox-run');
 
     expect(screen.getByTestId('entry-checkbox-run')).toBeChecked();
   });
 });
 
-test('Undo restores the note of an unticked entry', async () => {
-  await openSchedule([createDoneEntry(RUN, TODAY, 'Windy')]);
+test('Undo restores the note of an unticked session', async () => {
+  await openSchedule([createDoneSession(RUN, TODAY, 'Windy')]);
   await press('entry-checkbox-run');
 
   await pressByName('Undo');
@@ -162,8 +162,8 @@ test('Undo restores the note of an unticked entry', async () => {
   expect(screen.getByTestId('entry-run')).toHaveTextContent(/Windy/);
 });
 
-test('an entry can be moved to another day', async () => {
-  const app = await openSchedule([createPlannedEntry(RUN)]);
+test('a scheduled session can be moved to another day', async () => {
+  const app = await openSchedule([createPlannedSession(RUN)]);
   await press('entry-run', 'entry-move');
 
   await app.pickDate('schedule-date', '2027-06-11');
@@ -176,7 +176,7 @@ test.each([
   ['remove-one', ['2027-06-02', '2027-06-16']],
   ['remove-later', ['2027-06-02']],
 ])('%s on a weekly repeat leaves %j', async (testId, expectedDates) => {
-  const app = await openSchedule(WEEKLY_ENTRIES);
+  const app = await openSchedule(WEEKLY_SESSIONS);
 
   await press('entry-run', 'entry-remove', testId);
 
@@ -184,16 +184,16 @@ test.each([
 });
 
 test('Undo restores removed repeats', async () => {
-  const app = await openSchedule(WEEKLY_ENTRIES);
+  const app = await openSchedule(WEEKLY_SESSIONS);
   await press('entry-run', 'entry-remove', 'remove-later');
 
   await pressByName('Undo');
 
-  expect(app.readStored('scheduledSessions')).toEqual(WEEKLY_ENTRIES);
+  expect(app.readStored('scheduledSessions')).toEqual(WEEKLY_SESSIONS);
 });
 
 test('a scheduled circuit starts the circuit timer in one tap', async () => {
-  const app = await openSchedule([createPlannedEntry(CIRCUIT)]);
+  const app = await openSchedule([createPlannedSession(CIRCUIT)]);
 
   await pressByName('Start Core circuit');
 
@@ -201,7 +201,7 @@ test('a scheduled circuit starts the circuit timer in one tap', async () => {
 });
 
 test('Home shows the session of today', async () => {
-  await renderApp({ data: { sessions: [RUN], scheduledSessions: WEEKLY_ENTRIES } });
+  await renderApp({ data: { sessions: [RUN], scheduledSessions: WEEKLY_SESSIONS } });
 
   expect(screen.getByTestId('home-tile-training')).toHaveTextContent(/Today: Speed endurance/);
 });

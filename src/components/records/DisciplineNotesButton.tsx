@@ -5,7 +5,7 @@ import type { Discipline } from '../../domain/events/types';
 import { useCollectionSelector } from '../../hooks/useCollection';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { IconButton } from '../common/IconButton';
-import { DisciplineNotesSheet } from './DisciplineNotesSheet';
+import { DisciplineNotesSheet } from './notes/DisciplineNotesSheet';
 
 type DisciplineNotesButtonProps = { discipline: Discipline; name: string };
 

@@ -1,12 +1,12 @@
-import { extractSetResults } from '../../data/recordsFromSets';
+import { extractSetResults } from '../../data/records/fromSets';
 import { mergeSetResults, type Records } from '../../domain/records/mergeSetResults';
 import type { ResultSet } from '../../domain/scorecard/types';
 import { useCollectionStore } from '../../hooks/useCollection';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { useOpenSheet } from '../../hooks/useSheet';
-import { MergeReportSheet } from './MergeReportSheet';
-import { useComparator } from './useComparator';
+import { MergeReportSheet } from './history/MergeReportSheet';
+import { useComparator } from './performances/useComparator';
 
 /** Returns a function that copies a set into the history and bests, and reports what changed. */
 export function useAddSetToRecords() {

@@ -1,11 +1,11 @@
 import keyBy from 'lodash/keyBy';
 import { useTranslation } from 'react-i18next';
-import { getScorecardAgeGroup } from '../../data/recordsFromSets';
-import { matchBestsToRows } from '../../data/recordsScoring';
+import { getScorecardAgeGroup } from '../../data/records/fromSets';
+import { matchBestsToRows } from '../../data/records/scoring';
 import { scoreScorecard } from '../../data/scorecards';
+import { getYear } from '../../domain/dates';
 import type { CombinedEvent } from '../../domain/events/types';
 import { filterBests, findLatestSeason } from '../../domain/records/bests';
-import { getYear } from '../../domain/records/performances';
 import { BEST_TYPES } from '../../domain/records/types';
 import { useCollection } from '../../hooks/useCollection';
 import { useDraft } from '../../hooks/useDraft';

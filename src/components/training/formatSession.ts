@@ -56,7 +56,7 @@ export function formatSessionSummary(session: SessionContent, units: UnitSystem)
     case 'circuit':
       return joinDetails(
         t('training.counts.stations', { count }),
-        t('training.counts.rounds', { count: session.rounds }),
+        t('training.counts.rounds', { count: session.roundCount }),
       );
     case 'weight': {
       const load = formatLoad(Math.round(fromKilograms(loadKg, units)), units);

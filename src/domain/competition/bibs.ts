@@ -3,7 +3,7 @@ import type { AthleteDetails } from './types';
 
 export const MAX_BIB_LENGTH = 6;
 
-type BibHolder = Pick<AthleteDetails, 'bib'>;
+type AthleteWithBib = Pick<AthleteDetails, 'bib'>;
 
 /** Bibs that differ only in case or leading zeros are the same bib. */
 function normalizeBib(bib: string): string {
@@ -18,19 +18,19 @@ function extractDigits(bib: string): string {
   return normalizeBib(bib.replace(/\D/g, ''));
 }
 
-/** An empty `bib` has no holders. */
-export function findBibHolders<T extends BibHolder>(athletes: T[], bib: string): T[] {
+/** An empty `bib` matches no athlete. */
+export function findAthletesByBib<T extends AthleteWithBib>(athletes: T[], bib: string): T[] {
   const normalizedBib = normalizeBib(bib);
   if (normalizedBib === '') return [];
   return athletes.filter((athlete) => normalizeBib(athlete.bib) === normalizedBib);
 }
 
-export function isBibRepeated(athletes: BibHolder[], bib: string): boolean {
-  return findBibHolders(athletes, bib).length > 1;
+export function isBibRepeated(athletes: AthleteWithBib[], bib: string): boolean {
+  return findAthletesByBib(athletes, bib).length > 1;
 }
 
-/** Returns each bib that more than one of `athletes` holds, once. */
-export function findRepeatedBibs(athletes: BibHolder[]): string[] {
+/** Returns each bib that more than one of `athletes` has, once. */
+export function findRepeatedBibs(athletes: AthleteWithBib[]): string[] {
   const bibs = athletes.map(({ bib }) => normalizeBib(bib));
   return [...new Set(bibs.filter((bib, index) => bib !== '' && bibs.indexOf(bib) !== index))];
 }
@@ -42,7 +42,7 @@ export type BibSearch<T> = {
   uniqueMatch: T | null;
 };
 
-export function searchBibs<T extends BibHolder>(athletes: T[], digits: string): BibSearch<T> {
+export function searchBibs<T extends AthleteWithBib>(athletes: T[], digits: string): BibSearch<T> {
   const query = extractDigits(digits);
   const matches = athletes.filter(
     ({ bib }) => query !== '' && extractDigits(bib).startsWith(query),

@@ -1,9 +1,8 @@
 import range from 'lodash/range';
-import { calculateAge, type CalendarDate } from '../dates';
+import { calculateAge, getYear, type CalendarDate } from '../dates';
 import { MIN_MASTERS_AGE, type EquipmentAge } from '../events/equipment';
 import type { CombinedEvent } from '../events/types';
 import { MAX_GRADING_AGE } from '../scoring/ageGrading';
-import { getYear } from './performances';
 import { OPEN_AGE_GROUPS, type AgeGroup } from './types';
 
 const YEARS_PER_MASTERS_GROUP = 5;

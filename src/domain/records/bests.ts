@@ -1,11 +1,11 @@
 import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
+import { getYear } from '../dates';
 import {
   calculateMargin,
   findBestPerformance,
   getSubjectId,
-  getYear,
   type Comparator,
 } from './performances';
 import type { Best, BestType, HistoryResult, RecordedMark } from './types';

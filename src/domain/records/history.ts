@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
+import { getYear } from '../dates';
 import { getElement } from '../lists';
-import { getSubjectId, getYear } from './performances';
+import { getSubjectId } from './performances';
 import type { HistoryResult } from './types';
 
 /** A null field matches every result. */

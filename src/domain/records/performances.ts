@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import type { CalendarDate } from '../dates';
+import { getYear, type CalendarDate } from '../dates';
 import { isTotal, type Performance } from './types';
 
 /** Decides which performances are comparable and which is better; see `createComparator`. */
@@ -11,10 +11,6 @@ export type Comparator = {
   /** Higher is better: points, centimetres, or negated centiseconds after hand time correction. */
   getRating: (performance: Performance) => number;
 };
-
-export function getYear(date: CalendarDate): number {
-  return Number(date.slice(0, 4));
-}
 
 /** Returns the distinct years of `dates`, latest first. */
 export function listYears(dates: CalendarDate[]): number[] {

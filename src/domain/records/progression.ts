@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
-import { findBestPerformance, getYear, type Comparator } from './performances';
+import { getYear } from '../dates';
+import { findBestPerformance, type Comparator } from './performances';
 import type { Performance } from './types';
 
 export type Progression<T> = {

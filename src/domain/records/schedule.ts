@@ -1,13 +1,9 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import { parseCalendarDate, type CalendarDate } from '../dates';
+import { countDaysUntil, type CalendarDate } from '../dates';
 import type { ScheduledCompetition } from './types';
 
-/** Negative if `date` is before `today`. */
-export function countDaysUntil(date: CalendarDate, today: CalendarDate): number {
-  return differenceInCalendarDays(parseCalendarDate(date), parseCalendarDate(today));
-}
+export { countDaysUntil };
 
 /** A competition is upcoming until its last day ends. Both lists start nearest to `today`. */
 export function partitionSchedule(

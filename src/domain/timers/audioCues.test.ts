@@ -38,7 +38,10 @@ test('a station that follows without a rest is announced as the next station', (
 });
 
 test('a circuit of one station never announces a next station', () => {
-  const plan = createCircuitPlan({ stations: [{ label: '', workS: 30, restS: 30 }], rounds: 3 });
+  const plan = createCircuitPlan({
+    stations: [{ label: '', workS: 30, restS: 30 }],
+    roundCount: 3,
+  });
 
   expect(listCues(plan).map(({ clip }) => clip)).not.toContain('next-station');
 });
@@ -48,7 +51,7 @@ test('cues are at least one second apart, however short the phases', () => {
 
   fc.assert(
     fc.property(fc.array(station), (stations) => {
-      const cues = listCues(createCircuitPlan({ stations, rounds: 2 }));
+      const cues = listCues(createCircuitPlan({ stations, roundCount: 2 }));
       const gapsMs = cues.slice(1).map((cue, index) => cue.elapsedMs - cues[index].elapsedMs);
 
       expect(Math.min(...gapsMs)).toBeGreaterThanOrEqual(1000);

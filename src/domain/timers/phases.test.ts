@@ -14,7 +14,7 @@ test('a boundary belongs to the later phase', () => {
 });
 
 test('a circuit omits only the rest after its last round', () => {
-  expect(getPlanDurationMs(createCircuitPlan({ rounds: 3 }))).toBe(290_000);
+  expect(getPlanDurationMs(createCircuitPlan({ roundCount: 3 }))).toBe(290_000);
 });
 
 test('a repeat timer runs every interval of its last round', () => {
@@ -31,7 +31,7 @@ test('phases are contiguous from zero to the finish', () => {
   const station = fc.record({ workS: fc.nat(90), restS: fc.nat(90) });
   const circuit = fc.record({
     stations: fc.array(station),
-    rounds: fc.integer({ min: 1, max: 5 }),
+    roundCount: fc.integer({ min: 1, max: 5 }),
   });
 
   fc.assert(

@@ -41,7 +41,7 @@ export function getPlanDurationMs(plan: IntervalPlan): number {
   const steps = listRoundSteps(plan);
   const lastStep = steps.at(-1);
   const omittedMs = lastStep?.kind === 'rest' ? lastStep.durationMs : 0;
-  return sumBy(steps, 'durationMs') * plan.rounds - omittedMs;
+  return sumBy(steps, 'durationMs') * plan.roundCount - omittedMs;
 }
 
 /** Returns the elapsed time at which `plan` finishes. */

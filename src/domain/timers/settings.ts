@@ -8,7 +8,7 @@ export const MAX_PRESET_COUNT = 20;
 export const DEFAULT_STATION: Station = { label: '', workS: 40, restS: 20 };
 
 export const DEFAULT_TIMER_SETTINGS: TimerSettings = {
-  repeat: { intervalsS: [60, 30], rounds: 6 },
-  circuit: { stations: [], rounds: 3 },
+  repeat: { intervalsS: [60, 30], roundCount: 6 },
+  circuit: { stations: [], roundCount: 3 },
   sprintStart: { isHandsFree: false, preparationS: 20, isFlashOn: false },
 };

@@ -24,14 +24,14 @@ export type Stopwatch = {
   lanes: StopwatchLane[];
 };
 
-export type Repeat = { intervalsS: number[]; rounds: number };
+export type Repeat = { intervalsS: number[]; roundCount: number };
 
 export type RepeatPreset = Repeat & { id: string; name: string };
 
 /** `label` may be empty, and a `restS` of 0 leads directly to the next station. */
 export type Station = { label: string; workS: number; restS: number };
 
-export type Circuit = { stations: Station[]; rounds: number };
+export type Circuit = { stations: Station[]; roundCount: number };
 
 /** `name` is empty unless the plan comes from a preset or a training session. */
 export type IntervalPlan = { name: string } & (

@@ -41,7 +41,7 @@ test('a generated session is always inside the ranges', () => {
       const pattern = generateRunPattern(ranges, () => randomNumber);
       fc.pre(pattern !== null);
       const items = createRunItems(pattern, 'walk');
-      const totals = calculateTotals({ rounds: 1, items });
+      const totals = calculateTotals({ roundCount: 1, items });
 
       expectInRange(totals.distanceM, ranges.totalDistanceM);
       expectInRange(totals.repCount, ranges.repCount);

@@ -1,49 +1,69 @@
 import uniqueId from 'lodash/uniqueId';
 import {
   CIRCUIT,
-  createDoneEntry,
-  createPlannedEntry,
+  createDoneSession,
+  createPlannedSession,
   RUN,
   WARM_UP,
 } from '../../../test/trainingSessions';
-import { createEntries, findLaterRepeats, findMainEntry, resolveEntries } from './schedule';
+import {
+  createScheduledSessions,
+  findLaterRepeats,
+  findMainScheduledSession,
+  resolveScheduledSessions,
+} from './schedule';
 
 test('a weekly repeat keeps its weekday across the end of a year', () => {
-  const entries = createEntries('run', { date: '2027-12-22', weekCount: 3 }, uniqueId);
+  const scheduledSessions = createScheduledSessions(
+    'run',
+    { date: '2027-12-22', weekCount: 3 },
+    uniqueId,
+  );
 
-  expect(entries.map(({ date }) => date)).toEqual(['2027-12-22', '2027-12-29', '2028-01-05']);
+  expect(scheduledSessions.map(({ date }) => date)).toEqual([
+    '2027-12-22',
+    '2027-12-29',
+    '2028-01-05',
+  ]);
 });
 
-test('later repeats exclude earlier and done entries', () => {
-  const entries = [
-    createPlannedEntry(RUN, '2027-06-02'),
-    createPlannedEntry(RUN, '2027-06-09'),
-    createDoneEntry(RUN, '2027-06-16'),
-    createPlannedEntry(RUN, '2027-06-23'),
-  ].map((entry) => ({ ...entry, seriesId: 'series' }));
+test('later repeats exclude earlier and done sessions', () => {
+  const scheduledSessions = [
+    createPlannedSession(RUN, '2027-06-02'),
+    createPlannedSession(RUN, '2027-06-09'),
+    createDoneSession(RUN, '2027-06-16'),
+    createPlannedSession(RUN, '2027-06-23'),
+  ].map((scheduledSession) => ({ ...scheduledSession, seriesId: 'series' }));
 
-  expect(findLaterRepeats(entries, entries[1])).toEqual([entries[3]]);
+  expect(findLaterRepeats(scheduledSessions, scheduledSessions[1])).toEqual([scheduledSessions[3]]);
 });
 
-test('entries scheduled separately are not repeats of each other', () => {
-  const entries = [createPlannedEntry(RUN, '2027-06-09'), createPlannedEntry(RUN, '2027-06-16')];
+test('scheduled sessions scheduled separately are not repeats of each other', () => {
+  const scheduledSessions = [
+    createPlannedSession(RUN, '2027-06-09'),
+    createPlannedSession(RUN, '2027-06-16'),
+  ];
 
-  expect(findLaterRepeats(entries, entries[0])).toEqual([]);
+  expect(findLaterRepeats(scheduledSessions, scheduledSessions[0])).toEqual([]);
 });
 
-test('a planned entry without a library session is omitted', () => {
-  expect(resolveEntries([createPlannedEntry(RUN)], [CIRCUIT])).toEqual([]);
+test('a planned session without a library session is omitted', () => {
+  expect(resolveScheduledSessions([createPlannedSession(RUN)], [CIRCUIT])).toEqual([]);
 });
 
-test('the main entry of a day is not its warm-up', () => {
+test('the main session of a day is not its warm-up', () => {
   const sessions = [WARM_UP, RUN];
-  const entries = sessions.map((session) => createPlannedEntry(session));
+  const scheduledSessions = sessions.map((session) => createPlannedSession(session));
 
-  expect(findMainEntry(resolveEntries(entries, sessions)).session).toBe(RUN);
+  expect(
+    findMainScheduledSession(resolveScheduledSessions(scheduledSessions, sessions)).session,
+  ).toBe(RUN);
 });
 
-test('the main entry of a day is one that is still planned', () => {
-  const entries = [createDoneEntry(RUN), createPlannedEntry(CIRCUIT)];
+test('the main session of a day is one that is still planned', () => {
+  const scheduledSessions = [createDoneSession(RUN), createPlannedSession(CIRCUIT)];
 
-  expect(findMainEntry(resolveEntries(entries, [RUN, CIRCUIT])).session).toBe(CIRCUIT);
+  expect(
+    findMainScheduledSession(resolveScheduledSessions(scheduledSessions, [RUN, CIRCUIT])).session,
+  ).toBe(CIRCUIT);
 });

@@ -5,22 +5,29 @@ import { addCalendarWeeks } from './calendar';
 import { extractContent } from './sessions';
 import type { ScheduledSession, Session, SessionContent } from './types';
 
-/** A schedule entry with its session: the entry's own copy once done, else the library's. */
-export type ResolvedEntry = { entry: ScheduledSession; session: SessionContent };
+/** A scheduled session with its content: its own copy once done, else the library's. */
+export type ResolvedScheduledSession = {
+  scheduledSession: ScheduledSession;
+  session: SessionContent;
+};
 
-/** Omits a planned entry whose session is missing from `sessions`. */
-export function resolveEntries(entries: ScheduledSession[], sessions: Session[]): ResolvedEntry[] {
+/** Omits a planned session whose `sessionId` is missing from `sessions`. */
+export function resolveScheduledSessions(
+  scheduledSessions: ScheduledSession[],
+  sessions: Session[],
+): ResolvedScheduledSession[] {
   const sessionsById = new Map(sessions.map((session) => [session.id, session]));
-  return entries.flatMap((entry) => {
-    const session = entry.completion?.session ?? sessionsById.get(entry.sessionId);
-    return session ? [{ entry, session }] : [];
+  return scheduledSessions.flatMap((scheduledSession) => {
+    const session =
+      scheduledSession.completion?.session ?? sessionsById.get(scheduledSession.sessionId);
+    return session ? [{ scheduledSession, session }] : [];
   });
 }
 
 type WeeklyPlan = { date: CalendarDate; weekCount: number };
 
-/** Creates `weekCount` entries one week apart, starting on `date`. */
-export function createEntries(
+/** Creates `weekCount` scheduled sessions one week apart, starting on `date`. */
+export function createScheduledSessions(
   sessionId: string,
   { date, weekCount }: WeeklyPlan,
   createId: () => string,
@@ -34,28 +41,44 @@ export function createEntries(
   }));
 }
 
-export function completeEntry({ entry, session }: ResolvedEntry, note: string): ScheduledSession {
-  return { ...entry, completion: { note, session: extractContent(session) } };
+export function completeScheduledSession(
+  { scheduledSession, session }: ResolvedScheduledSession,
+  note: string,
+): ScheduledSession {
+  return { ...scheduledSession, completion: { note, session: extractContent(session) } };
 }
 
-export function findPlannedEntries(entries: ScheduledSession[], sessionId: string) {
-  return entries.filter((entry) => entry.sessionId === sessionId && !entry.completion);
-}
-
-/** Returns the entries of the same weekly repeat that follow `entry` and are not done. */
-export function findLaterRepeats(entries: ScheduledSession[], entry: ScheduledSession) {
-  if (entry.seriesId === undefined) return [];
-  return entries.filter(
-    ({ seriesId, date, completion }) =>
-      seriesId === entry.seriesId && date > entry.date && !completion,
+export function findPlannedSessions(scheduledSessions: ScheduledSession[], sessionId: string) {
+  return scheduledSessions.filter(
+    (scheduledSession) => scheduledSession.sessionId === sessionId && !scheduledSession.completion,
   );
 }
 
-/** Returns the entry that represents a day: planned before done, and a warm-up last. */
-export function findMainEntry(dayEntries: ResolvedEntry[]): ResolvedEntry | undefined {
+/** Returns the planned sessions of the same weekly repeat that follow `scheduledSession`. */
+export function findLaterRepeats(
+  scheduledSessions: ScheduledSession[],
+  scheduledSession: ScheduledSession,
+) {
+  if (scheduledSession.seriesId === undefined) return [];
+  return scheduledSessions.filter(
+    ({ seriesId, date, completion }) =>
+      seriesId === scheduledSession.seriesId && date > scheduledSession.date && !completion,
+  );
+}
+
+/** Returns the scheduled session that represents a day: planned before done, and a warm-up last. */
+export function findMainScheduledSession(
+  daySessions: ResolvedScheduledSession[],
+): ResolvedScheduledSession | undefined {
   return sortBy(
-    dayEntries,
-    ({ entry }) => entry.completion !== undefined,
+    daySessions,
+    ({ scheduledSession }) => scheduledSession.completion !== undefined,
     ({ session }) => session.type === 'warmup',
   )[0];
+}
+
+/** @deprecated Use `findMainScheduledSession`. */
+export function findMainEntry<T extends ResolvedScheduledSession>(daySessions: T[]) {
+  const mainSession = findMainScheduledSession(daySessions);
+  return daySessions.find((daySession) => daySession === mainSession);
 }

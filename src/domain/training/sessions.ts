@@ -19,19 +19,19 @@ function countReps({ sets = 1, reps = 1 }: SessionItem): number {
   return sets * reps;
 }
 
-export function calculateTotals({ rounds, items }: SessionContent): SessionTotals {
+export function calculateTotals({ roundCount, items }: SessionContent): SessionTotals {
   const roundDurationS = sumBy(items, (item) => (item.workS ?? 0) + (item.restS ?? 0));
   return {
     setCount: sumBy(items, (item) => item.sets ?? 1),
     repCount: sumBy(items, countReps),
     distanceM: sumBy(items, (item) => countReps(item) * (item.distanceM ?? 0)),
-    durationS: rounds * roundDurationS - (items.at(-1)?.restS ?? 0),
+    durationS: roundCount * roundDurationS - (items.at(-1)?.restS ?? 0),
     loadKg: sumBy(items, (item) => countReps(item) * (item.loadKg ?? 0)),
   };
 }
 
-export function extractContent({ type, name, rounds, items }: SessionContent): SessionContent {
-  return { type, name, rounds, items };
+export function extractContent({ type, name, roundCount, items }: SessionContent): SessionContent {
+  return { type, name, roundCount, items };
 }
 
 export function findEqualSession(
@@ -64,7 +64,7 @@ export function swapWithNext(items: SessionItem[], index: number): SessionItem[]
 }
 
 /** Converts a circuit session to the input of the circuit timer. */
-export function toCircuit({ name, rounds, items }: SessionContent) {
+export function toCircuit({ name, roundCount, items }: SessionContent) {
   const stations = items.map(({ label, workS = 0, restS = 0 }) => ({ label, workS, restS }));
-  return { name, rounds, stations };
+  return { name, roundCount, stations };
 }

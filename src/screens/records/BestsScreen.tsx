@@ -2,25 +2,21 @@ import orderBy from 'lodash/orderBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/common/ChipGroup';
-import { BestFormSheet } from '../../components/records/BestFormSheet';
-import { BestsTotalCard } from '../../components/records/BestsTotalCard';
-import { BestTypeChips } from '../../components/records/BestTypeChips';
-import { EditablePerformanceRow } from '../../components/records/EditablePerformanceRow';
-import { formatOccasion } from '../../components/records/formatPerformance';
+import { BestFormSheet } from '../../components/records/bests/BestFormSheet';
+import { BestsTotalCard } from '../../components/records/bests/BestsTotalCard';
+import { BestTypeChips } from '../../components/records/bests/BestTypeChips';
+import { EditablePerformanceRow } from '../../components/records/performances/EditablePerformanceRow';
+import { formatOccasion } from '../../components/records/performances/formatPerformance';
+import { useComparator } from '../../components/records/performances/useComparator';
 import { RecordListScreen } from '../../components/records/RecordListScreen';
-import { useComparator } from '../../components/records/useComparator';
 import {
   createBlankMark,
   getDefaultDisciplineId,
   sortByDiscipline,
-} from '../../data/recordsDefaults';
+} from '../../data/records/defaults';
+import { getYear } from '../../domain/dates';
 import { filterBests, findLatestSeason, partitionBests } from '../../domain/records/bests';
-import {
-  calculateMargin,
-  getSubjectId,
-  getYear,
-  listYears,
-} from '../../domain/records/performances';
+import { calculateMargin, getSubjectId, listYears } from '../../domain/records/performances';
 import { calculateProgressions } from '../../domain/records/progression';
 import { isTotal, type Best, type BestType, type HistoryResult } from '../../domain/records/types';
 import { useCollection } from '../../hooks/useCollection';

@@ -1,7 +1,7 @@
-import { CueFormSheet } from '../../components/records/CueFormSheet';
-import { CueRow } from '../../components/records/NoteRows';
+import { CueFormSheet } from '../../components/records/notes/CueFormSheet';
+import { CueRow } from '../../components/records/notes/NoteRows';
+import { useDisciplineSections } from '../../components/records/notes/useDisciplineSections';
 import { RecordListScreen } from '../../components/records/RecordListScreen';
-import { useDisciplineSections } from '../../components/records/useDisciplineSections';
 import { useCollection } from '../../hooks/useCollection';
 
 export function CuesScreen() {

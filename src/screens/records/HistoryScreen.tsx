@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListSection } from '../../components/common/VirtualList';
-import { EditablePerformanceRow } from '../../components/records/EditablePerformanceRow';
-import { formatOccasion } from '../../components/records/formatPerformance';
-import { HistoryFilters } from '../../components/records/HistoryFilters';
+import { HistoryFilters } from '../../components/records/history/HistoryFilters';
+import { ResultFormSheet } from '../../components/records/history/ResultFormSheet';
+import { EditablePerformanceRow } from '../../components/records/performances/EditablePerformanceRow';
+import { formatOccasion } from '../../components/records/performances/formatPerformance';
 import { RecordListScreen } from '../../components/records/RecordListScreen';
-import { ResultFormSheet } from '../../components/records/ResultFormSheet';
 import {
   EMPTY_HISTORY_FILTER,
   groupByCompetition,

@@ -1,8 +1,8 @@
 import orderBy from 'lodash/orderBy';
 import { useTranslation } from 'react-i18next';
-import { DeclarationCard } from '../../components/records/DeclarationCard';
-import { MedicationFormSheet } from '../../components/records/MedicationFormSheet';
-import { MedicationRow } from '../../components/records/MedicationRow';
+import { DeclarationCard } from '../../components/records/medications/DeclarationCard';
+import { MedicationFormSheet } from '../../components/records/medications/MedicationFormSheet';
+import { MedicationRow } from '../../components/records/medications/MedicationRow';
 import { RecordListScreen } from '../../components/records/RecordListScreen';
 import {
   createDeclaration,

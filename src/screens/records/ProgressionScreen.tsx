@@ -3,16 +3,20 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { Text } from '../../components/common/Text';
-import { EditablePerformanceRow } from '../../components/records/EditablePerformanceRow';
-import { formatOccasion, formatSeriesName } from '../../components/records/formatPerformance';
-import { ProgressionCard } from '../../components/records/ProgressionCard';
+import { ProgressionCard } from '../../components/records/history/ProgressionCard';
+import { ResultFormSheet } from '../../components/records/history/ResultFormSheet';
+import { EditablePerformanceRow } from '../../components/records/performances/EditablePerformanceRow';
+import {
+  formatOccasion,
+  formatSeriesName,
+} from '../../components/records/performances/formatPerformance';
+import { useComparator } from '../../components/records/performances/useComparator';
+import { useFormatSubject } from '../../components/records/performances/useFormatSubject';
 import { RecordListScreen } from '../../components/records/RecordListScreen';
-import { ResultFormSheet } from '../../components/records/ResultFormSheet';
-import { useComparator } from '../../components/records/useComparator';
-import { useFormatSubject } from '../../components/records/useFormatSubject';
-import { listSubjectIds } from '../../data/recordsDefaults';
+import { listSubjectIds } from '../../data/records/defaults';
+import { getYear } from '../../domain/dates';
 import { isCompetitionBest } from '../../domain/records/bests';
-import { getSubjectId, getYear } from '../../domain/records/performances';
+import { getSubjectId } from '../../domain/records/performances';
 import { calculateProgressions } from '../../domain/records/progression';
 import type { HistoryResult } from '../../domain/records/types';
 import { useCollection } from '../../hooks/useCollection';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { NextCompetitionCard } from '../../components/records/NextCompetitionCard';
 import { RecordListScreen } from '../../components/records/RecordListScreen';
-import { ScheduleFormSheet } from '../../components/records/ScheduleFormSheet';
-import { ScheduleRow } from '../../components/records/ScheduleRow';
+import { NextCompetitionCard } from '../../components/records/schedule/NextCompetitionCard';
+import { ScheduleFormSheet } from '../../components/records/schedule/ScheduleFormSheet';
+import { ScheduleRow } from '../../components/records/schedule/ScheduleRow';
 import { useSchedule } from '../../components/records/useSchedule';
 
 export function ScheduleScreen() {

@@ -1,7 +1,7 @@
-import { SetupRow } from '../../components/records/NoteRows';
+import { SetupRow } from '../../components/records/notes/NoteRows';
+import { SetupFormSheet } from '../../components/records/notes/SetupFormSheet';
+import { useDisciplineSections } from '../../components/records/notes/useDisciplineSections';
 import { RecordListScreen } from '../../components/records/RecordListScreen';
-import { SetupFormSheet } from '../../components/records/SetupFormSheet';
-import { useDisciplineSections } from '../../components/records/useDisciplineSections';
 import { useCollection } from '../../hooks/useCollection';
 
 export function SetupsScreen() {

@@ -7,7 +7,7 @@ import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { VirtualList } from '../../components/common/VirtualList';
 import { IntervalRunView } from '../../components/timers/intervals/IntervalRunView';
-import { RoundsRow } from '../../components/timers/intervals/PlanRows';
+import { RoundCountRow } from '../../components/timers/intervals/PlanRows';
 import { PlanSummary } from '../../components/timers/intervals/PlanSummary';
 import { SavedCircuitsCard } from '../../components/timers/intervals/SavedCircuitsCard';
 import { StationFormSheet } from '../../components/timers/intervals/StationFormSheet';
@@ -22,10 +22,10 @@ import { useOpenSheet } from '../../hooks/useSheet';
 function CircuitSetup() {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const [{ stations, rounds }, updateCircuit] = useTimerSetting('circuit');
+  const [{ stations, roundCount }, updateCircuit] = useTimerSetting('circuit');
   const startCircuit = useStartCircuit();
   const header = { title: t('timers.circuit.title'), actions: [useVoiceAction()] };
-  const circuit = { name: '', stations, rounds };
+  const circuit = { name: '', stations, roundCount };
   const rows = stations.map((station, index) => ({ id: String(index), station, index }));
 
   const editStation = (index: number) =>
@@ -74,7 +74,10 @@ function CircuitSetup() {
             <SavedCircuitsCard />
             <PlanSummary plan={{ kind: 'circuit', ...circuit }} />
             <ListCard>
-              <RoundsRow value={rounds} onChange={(value) => updateCircuit({ rounds: value })} />
+              <RoundCountRow
+                value={roundCount}
+                onChange={(value) => updateCircuit({ roundCount: value })}
+              />
             </ListCard>
           </Stack>
         }

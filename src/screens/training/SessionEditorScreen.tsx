@@ -13,11 +13,11 @@ import { StepperRow } from '../../components/forms/StepperRow';
 import { TextField } from '../../components/forms/TextField';
 import { DiscardSheet } from '../../components/sheets/DiscardSheet';
 import { ItemListField } from '../../components/training/editor/ItemListField';
-import { ScheduleSessionSheet } from '../../components/training/schedule/ScheduleSessionSheet';
+import { AddToScheduleSheet } from '../../components/training/schedule/AddToScheduleSheet';
 import { SessionStats } from '../../components/training/sessions/SessionStats';
 import type { CalendarDate } from '../../domain/dates';
 import { MAX_ROUND_COUNT } from '../../domain/training/limits';
-import { findPlannedEntries } from '../../domain/training/schedule';
+import { findPlannedSessions } from '../../domain/training/schedule';
 import type { Session, SessionItem } from '../../domain/training/types';
 import { useCollectionSelector, useCollectionStore } from '../../hooks/useCollection';
 import { useRecordActions } from '../../hooks/useRecordActions';
@@ -35,7 +35,7 @@ type SessionEditorScreenProps = StaticScreenProps<{
 function createFormSchema(noItemsMessage: string) {
   return v.object({
     name: createRequiredTextSchema(MAX_NAME_LENGTH),
-    rounds: v.number(),
+    roundCount: v.number(),
     // Each item has already passed the schema of its own form.
     items: v.pipe(v.custom<SessionItem[]>(Array.isArray), v.nonEmpty(noItemsMessage)),
   });
@@ -54,7 +54,7 @@ export function SessionEditorScreen({ route }: SessionEditorScreenProps) {
   );
   const plannedCount = useCollectionSelector(
     'scheduledSessions',
-    (entries) => findPlannedEntries(entries, id).length,
+    (scheduledSessions) => findPlannedSessions(scheduledSessions, id).length,
   );
   const form = useSchemaForm(createFormSchema(t(`training.editor.${type}.noItems`)), initialValues);
   const [isSaved, setIsSaved] = useState(false);
@@ -80,7 +80,7 @@ export function SessionEditorScreen({ route }: SessionEditorScreenProps) {
     if (!saveRecord(savedSession)) return;
     setIsSaved(true);
     if (scheduleDate) {
-      openSheet(<ScheduleSessionSheet session={savedSession} initialDate={scheduleDate} />);
+      openSheet(<AddToScheduleSheet session={savedSession} initialDate={scheduleDate} />);
     } else {
       showToast({ message: t('training.editor.saved', { name: values.name }) });
     }
@@ -115,7 +115,7 @@ export function SessionEditorScreen({ route }: SessionEditorScreenProps) {
             title={t('training.totals.rounds')}
             min={1}
             max={MAX_ROUND_COUNT}
-            {...form.bindField('rounds')}
+            {...form.bindField('roundCount')}
           />
         </ListCard>
       )}

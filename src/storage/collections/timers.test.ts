@@ -18,7 +18,7 @@ test.each([
     'an interval that overflows a timeout',
     { plan: createRepeatPlan([1e9], 1), checkpoint },
   ],
-  ['timerSettings', 'zero rounds', { repeat: { intervalsS: [30], rounds: 0 } }],
+  ['timerSettings', 'zero rounds', { repeat: { intervalsS: [30], roundCount: 0 } }],
 ])('%s rejects %s', (name, _description, value) => {
   expect(v.is(timerCollections[name].schema, value)).toBe(false);
 });
@@ -27,7 +27,7 @@ test('intervalRun accepts the largest circuit session', () => {
   const station = { label: '', workS: MAX_DURATION_S, restS: MAX_DURATION_S };
   const plan = createCircuitPlan({
     stations: Array(MAX_ITEM_COUNT).fill(station),
-    rounds: MAX_ROUND_COUNT,
+    roundCount: MAX_ROUND_COUNT,
   });
 
   expect(v.is(timerCollections.intervalRun.schema, { plan, checkpoint })).toBe(true);

@@ -25,7 +25,7 @@ const MAX_COUNT = 500;
 const wholeNumberSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const durationSchema = v.pipe(wholeNumberSchema, v.maxValue(MAX_DURATION_S));
 const positiveDurationSchema = v.pipe(durationSchema, v.minValue(1));
-const roundsSchema = v.pipe(positiveIntegerSchema, v.maxValue(MAX_COUNT));
+const roundCountSchema = v.pipe(positiveIntegerSchema, v.maxValue(MAX_COUNT));
 const wallTimeSchema = v.pipe(timestampSchema, v.minValue(0), v.maxValue(MAX_DATE_MS));
 
 const checkpointSchema = v.object({
@@ -47,7 +47,7 @@ const repeatFields = {
     v.nonEmpty(),
     v.maxLength(MAX_INTERVAL_COUNT),
   ),
-  rounds: roundsSchema,
+  roundCount: roundCountSchema,
 };
 
 const circuitFields = {
@@ -55,7 +55,7 @@ const circuitFields = {
     v.array(v.object({ label: v.string(), workS: durationSchema, restS: durationSchema })),
     v.maxLength(MAX_COUNT),
   ),
-  rounds: roundsSchema,
+  roundCount: roundCountSchema,
 };
 
 const planSchema = v.variant('kind', [

@@ -11,7 +11,7 @@ test('accepts a circuit whose stations all have a work time', () => {
 test.each([
   ['a station without a work time', { items: [{ label: 'Plank' }] }],
   ['no stations', { items: [] }],
-  ['a million rounds', { rounds: 1_000_000 }],
+  ['a million rounds', { roundCount: 1_000_000 }],
 ])('rejects a circuit with %s', (_description, changes) => {
   expect(v.is(sessions.schema, [{ ...CIRCUIT, ...changes }])).toBe(false);
 });

@@ -38,7 +38,7 @@ const itemSchema = v.object({
 const contentFields = {
   type: v.picklist(SESSION_TYPES),
   name: v.string(),
-  rounds: createIntegerSchema(MAX_ROUND_COUNT),
+  roundCount: createIntegerSchema(MAX_ROUND_COUNT),
   items: v.pipe(v.array(itemSchema), v.nonEmpty(), v.maxLength(MAX_ITEM_COUNT)),
 };
 

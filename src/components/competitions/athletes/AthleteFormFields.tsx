@@ -2,7 +2,7 @@ import { useRef, type Ref } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { findBibHolders } from '../../../domain/competition/bibs';
+import { findAthletesByBib } from '../../../domain/competition/bibs';
 import type { AthleteFields } from '../../../domain/competition/parseAthleteList';
 import type { Athlete, AthleteDetails } from '../../../domain/competition/types';
 import { Fill, Row } from '../../common/Layout';
@@ -41,7 +41,7 @@ export function AthleteFormFields({
   const nameField = useTextField(control, 'name');
   const bibField = useTextField(control, 'bib');
   const ageField = useTextField(control, 'age');
-  const [bibHolder] = findBibHolders(otherAthletes, bibField.value);
+  const [athleteWithSameBib] = findAthletesByBib(otherAthletes, bibField.value);
 
   return (
     <>
@@ -86,13 +86,13 @@ export function AthleteFormFields({
           </Fill>
         )}
       </Row>
-      {bibHolder && (
+      {athleteWithSameBib && (
         <Notice
           testID="bib-warning"
           severity="warning"
           message={t('competitions.athletes.bibTaken', {
-            name: bibHolder.name,
-            bib: bibHolder.bib,
+            name: athleteWithSameBib.name,
+            bib: athleteWithSameBib.bib,
           })}
         />
       )}

@@ -11,7 +11,7 @@ import { t } from '../../../i18n';
 import { formatRowName } from '../../../i18n/formatEquipment';
 import { BLANK_TEXT, joinDetails } from '../../../i18n/formatText';
 
-function formatDisciplineName({ rowParameters }: Standing, rowIndex: number): string {
+function formatRowDiscipline({ rowParameters }: Standing, rowIndex: number): string {
   return lowerFirst(formatRowName(getElement(rowParameters, rowIndex)));
 }
 
@@ -19,7 +19,7 @@ function describeMissingMarks(standing: Standing): string | null {
   const count = standing.rowPoints.filter((points) => points === null).length;
   if (count === 0) return null;
   if (count > 1) return t('competitions.standings.missingMarks', { count });
-  const discipline = formatDisciplineName(standing, standing.rowPoints.indexOf(null));
+  const discipline = formatRowDiscipline(standing, standing.rowPoints.indexOf(null));
   return t('competitions.standings.missingMark', { discipline });
 }
 
@@ -27,7 +27,7 @@ function describeMissingMarks(standing: Standing): string | null {
 export function listStandingNotes(standing: Standing): string[] {
   const { isWithdrawn, withdrawalIndex, tieOutcome, rowParameters, rowPoints, entries } = standing;
   if (isWithdrawn && withdrawalIndex !== null) {
-    const discipline = formatDisciplineName(standing, withdrawalIndex);
+    const discipline = formatRowDiscipline(standing, withdrawalIndex);
     return [t('competitions.standings.didNotStart', { discipline })];
   }
   if (standing.rank === null) return [t('competitions.standings.noMarks')];
@@ -35,7 +35,7 @@ export function listStandingNotes(standing: Standing): string[] {
   const statusNotes = rowParameters.slice(0, rowPoints.length).map((parameters, index) => {
     const status = getMarkStatus(entries[parameters.discipline.id]);
     if (!status) return null;
-    const discipline = formatDisciplineName(standing, index);
+    const discipline = formatRowDiscipline(standing, index);
     return t('competitions.standings.markStatus', { status, discipline });
   });
   return compact([

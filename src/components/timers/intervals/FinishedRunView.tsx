@@ -47,7 +47,7 @@ export function FinishedRunView({ plan }: { plan: IntervalPlan }) {
         <StatRow
           stats={[
             { label: t(`timers.${plan.kind}.items`), value: String(getItemCount(plan)) },
-            { label: t('timers.plan.rounds'), value: String(plan.rounds) },
+            { label: t('timers.plan.rounds'), value: String(plan.roundCount) },
             { label: t('timers.plan.length'), value: formatElapsedTime(getPlanDurationMs(plan)) },
           ]}
         />

@@ -32,7 +32,7 @@ export function AddRow(props: { title: string; onPress: () => void; testID: stri
   );
 }
 
-export function RoundsRow(props: { value: number; onChange: (rounds: number) => void }) {
+export function RoundCountRow(props: { value: number; onChange: (roundCount: number) => void }) {
   const { t } = useTranslation();
   return <StepperRow {...props} title={t('timers.plan.rounds')} min={1} max={MAX_ROUND_COUNT} />;
 }

@@ -34,7 +34,7 @@ export function PlanSummary({ plan }: { plan: IntervalPlan }) {
       <Stack>
         <Row $justify="space-between" $gap="sm">
           <Text variant="label">{t('timers.plan.total')}</Text>
-          {plan.rounds > 1 && (
+          {plan.roundCount > 1 && (
             <Text variant="label">{t('timers.plan.perRound', { duration: roundDuration })}</Text>
           )}
         </Row>
@@ -53,7 +53,7 @@ export function PlanSummary({ plan }: { plan: IntervalPlan }) {
           ))}
         </Timeline>
         <Text weight="bold" isNumeric>
-          × {plan.rounds}
+          × {plan.roundCount}
         </Text>
       </Row>
     </Card>

@@ -15,7 +15,7 @@ const MAX_PRESET_NAME_LENGTH = 30;
 
 const formSchema = v.object({
   name: createRequiredTextSchema(MAX_PRESET_NAME_LENGTH),
-  repeat: v.object({ intervalsS: v.array(v.number()), rounds: v.number() }),
+  repeat: v.object({ intervalsS: v.array(v.number()), roundCount: v.number() }),
 });
 
 /** Saving `preset` also loads it into the timer. */

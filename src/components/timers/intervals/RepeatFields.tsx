@@ -13,7 +13,7 @@ import { ListRow } from '../../common/ListRow';
 import { Text } from '../../common/Text';
 import { DurationSheet } from '../DurationSheet';
 import { formatStepName, getStepColor } from './describePlan';
-import { AddRow, IndexBadge, RoundsRow } from './PlanRows';
+import { AddRow, IndexBadge, RoundCountRow } from './PlanRows';
 
 type RepeatFieldsProps = { value: Repeat; onChange: (repeat: Repeat) => void };
 
@@ -23,12 +23,12 @@ const DurationBox = styled.View`
   background-color: ${getColor('raised')};
 `;
 
-export function RepeatFields({ value: { intervalsS, rounds }, onChange }: RepeatFieldsProps) {
+export function RepeatFields({ value: { intervalsS, roundCount }, onChange }: RepeatFieldsProps) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
 
   function removeInterval(index: number) {
-    onChange({ rounds, intervalsS: intervalsS.toSpliced(index, 1) });
+    onChange({ roundCount, intervalsS: intervalsS.toSpliced(index, 1) });
   }
 
   function editInterval(index: number) {
@@ -37,7 +37,7 @@ export function RepeatFields({ value: { intervalsS, rounds }, onChange }: Repeat
         title={formatStepName({ kind: 'interval', index })}
         initialValue={intervalsS[index] ?? null}
         onSubmit={(durationS) =>
-          onChange({ rounds, intervalsS: intervalsS.toSpliced(index, 1, durationS) })
+          onChange({ roundCount, intervalsS: intervalsS.toSpliced(index, 1, durationS) })
         }
       />,
     );
@@ -45,7 +45,10 @@ export function RepeatFields({ value: { intervalsS, rounds }, onChange }: Repeat
 
   return (
     <ListCard>
-      <RoundsRow value={rounds} onChange={(value) => onChange({ intervalsS, rounds: value })} />
+      <RoundCountRow
+        value={roundCount}
+        onChange={(value) => onChange({ intervalsS, roundCount: value })}
+      />
       {intervalsS.map((durationS, index) => (
         <Row key={index} $gap="xs">
           <Fill>

@@ -31,6 +31,6 @@ export function formatPlanName({ name, kind }: IntervalPlan): string {
   return name || t(`timers.${kind}.title`);
 }
 
-export function formatRound({ rounds }: IntervalPlan, { roundIndex }: Phase): string {
-  return t('timers.run.roundOf', { number: roundIndex + 1, rounds });
+export function formatRound({ roundCount }: IntervalPlan, { roundIndex }: Phase): string {
+  return t('timers.run.roundOf', { number: roundIndex + 1, roundCount });
 }

@@ -20,14 +20,14 @@ export function useRepeatPresets() {
   const [repeat, updateRepeat] = useTimerSetting('repeat');
   const [loadedId, setLoadedId] = useState<string | null>(null);
 
-  const matches = presets.filter(({ intervalsS, rounds }) =>
-    isEqual({ intervalsS, rounds }, repeat),
+  const matches = presets.filter(({ intervalsS, roundCount }) =>
+    isEqual({ intervalsS, roundCount }, repeat),
   );
   const selectedPreset = matches.find(({ id }) => id === loadedId) ?? matches.at(-1);
 
-  function loadPreset({ id, intervalsS, rounds }: RepeatPreset) {
+  function loadPreset({ id, intervalsS, roundCount }: RepeatPreset) {
     setLoadedId(id);
-    updateRepeat({ intervalsS, rounds });
+    updateRepeat({ intervalsS, roundCount });
   }
 
   /** Edits the selected preset, or creates one from the timer's settings. */

@@ -8,7 +8,7 @@ import { useOpenSheet } from '../../../hooks/useSheet';
 import { useShowToast } from '../../../hooks/useShowToast';
 import { Button } from '../../common/Button';
 import { Fill, Row } from '../../common/Layout';
-import { ScheduleSessionSheet } from '../schedule/ScheduleSessionSheet';
+import { AddToScheduleSheet } from '../schedule/AddToScheduleSheet';
 
 /** Save and Schedule. Both reuse a library session equal to `content` instead of adding a copy. */
 export function GeneratedRunActions({ content }: { content: SessionContent }) {
@@ -45,7 +45,7 @@ export function GeneratedRunActions({ content }: { content: SessionContent }) {
           isCompact
           icon="calendar-outline"
           label={t('training.generator.schedule')}
-          onPress={() => openSheet(<ScheduleSessionSheet session={getSession()} />)}
+          onPress={() => openSheet(<AddToScheduleSheet session={getSession()} />)}
         />
       </Fill>
     </Row>

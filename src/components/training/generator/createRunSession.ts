@@ -15,5 +15,5 @@ function formatPattern({ shape, distancesM }: RunPattern): string {
 
 export function createRunSession(pattern: RunPattern, recoveryType: RecoveryType): SessionContent {
   const items = createRunItems(pattern, recoveryType);
-  return { type: 'run', name: formatPattern(pattern), rounds: 1, items };
+  return { type: 'run', name: formatPattern(pattern), roundCount: 1, items };
 }

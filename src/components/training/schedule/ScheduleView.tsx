@@ -7,11 +7,11 @@ import { ListCard } from '../../common/ListCard';
 import { ListRow } from '../../common/ListRow';
 import { ScrollContent } from '../../common/ScrollContent';
 import { Section } from '../../common/Section';
-import { CompetitionRow } from './CompetitionRow';
-import { DayEntryRow } from './DayEntryRow';
 import { formatDay } from './formatCalendar';
 import { MonthCalendar, type Activity } from './MonthCalendar';
-import { useScheduleEntries } from './useScheduleEntries';
+import { ScheduledCompetitionRow } from './ScheduledCompetitionRow';
+import { ScheduledSessionRow } from './ScheduledSessionRow';
+import { useScheduledSessions } from './useScheduledSessions';
 
 type ScheduleViewProps = { selectedDate: CalendarDate; onSelect: (date: CalendarDate) => void };
 
@@ -19,12 +19,16 @@ type ScheduleViewProps = { selectedDate: CalendarDate; onSelect: (date: Calendar
 export function ScheduleView({ selectedDate, onSelect }: ScheduleViewProps) {
   const { t } = useTranslation();
   const month = getMonth(selectedDate);
-  const entries = useScheduleEntries(month);
+  const scheduledSessions = useScheduledSessions(month);
   const competitions = useCollection('scheduledCompetitions').filter(
     ({ date }) => getMonth(date) === month,
   );
-  const doneCount = entries.filter(({ entry }) => entry.completion).length;
-  const dayEntries = entries.filter(({ entry }) => entry.date === selectedDate);
+  const doneCount = scheduledSessions.filter(
+    ({ scheduledSession }) => scheduledSession.completion,
+  ).length;
+  const daySessions = scheduledSessions.filter(
+    ({ scheduledSession }) => scheduledSession.date === selectedDate,
+  );
   const dayCompetitions = competitions.filter(({ date }) => date === selectedDate);
 
   return (
@@ -32,12 +36,18 @@ export function ScheduleView({ selectedDate, onSelect }: ScheduleViewProps) {
       <MonthCalendar
         selectedDate={selectedDate}
         subtitle={
-          entries.length > 0
-            ? t('training.schedule.monthProgress', { doneCount, entryCount: entries.length })
+          scheduledSessions.length > 0
+            ? t('training.schedule.monthProgress', {
+                doneCount,
+                sessionCount: scheduledSessions.length,
+              })
             : t('training.schedule.emptyMonth')
         }
         activities={[
-          ...entries.map(({ entry, session }) => ({ date: entry.date, type: session.type })),
+          ...scheduledSessions.map(({ scheduledSession, session }) => ({
+            date: scheduledSession.date,
+            type: session.type,
+          })),
           ...competitions.map(({ date }): Activity => ({ date, type: 'competition' })),
         ]}
         onSelect={onSelect}
@@ -45,12 +55,16 @@ export function ScheduleView({ selectedDate, onSelect }: ScheduleViewProps) {
       <Section title={formatDay(selectedDate)}>
         <ListCard>
           {dayCompetitions.map((competition) => (
-            <CompetitionRow key={competition.id} competition={competition} />
+            <ScheduledCompetitionRow key={competition.id} competition={competition} />
           ))}
-          {dayEntries.map(({ entry, session }) => (
-            <DayEntryRow key={entry.id} entry={entry} session={session} />
+          {daySessions.map(({ scheduledSession, session }) => (
+            <ScheduledSessionRow
+              key={scheduledSession.id}
+              scheduledSession={scheduledSession}
+              session={session}
+            />
           ))}
-          {dayEntries.length + dayCompetitions.length === 0 && (
+          {daySessions.length + dayCompetitions.length === 0 && (
             <ListRow
               title={t('training.schedule.restDay')}
               subtitle={t('training.schedule.restDayHint')}

@@ -7,8 +7,8 @@ import { Sheet } from '../../sheets/Sheet';
 import { NewSessionSheet } from '../sessions/NewSessionSheet';
 import { SessionList } from '../sessions/SessionList';
 import { SessionRow } from '../sessions/SessionRow';
+import { AddToScheduleSheet } from './AddToScheduleSheet';
 import { formatDay } from './formatCalendar';
-import { ScheduleSessionSheet } from './ScheduleSessionSheet';
 
 /** Asks which session, from the library or new, to schedule on `date`. */
 export function SessionPickerSheet({ date }: { date: CalendarDate }) {
@@ -42,7 +42,7 @@ export function SessionPickerSheet({ date }: { date: CalendarDate }) {
             testID={`picker-${session.id}`}
             session={session}
             onPress={() =>
-              replaceSheet(<ScheduleSessionSheet session={session} initialDate={date} />)
+              replaceSheet(<AddToScheduleSheet session={session} initialDate={date} />)
             }
           />
         )}

@@ -2,25 +2,25 @@ import difference from 'lodash/difference';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removeRecord } from '../../../domain/lists';
-import { findPlannedEntries } from '../../../domain/training/schedule';
+import { findPlannedSessions } from '../../../domain/training/schedule';
 import type { Session } from '../../../domain/training/types';
 import { useCollectionStore } from '../../../hooks/useCollection';
 import { ConfirmSheet } from '../../sheets/ConfirmSheet';
 
 type DeleteSessionSheetProps = { session: Session; onDeleted: () => void };
 
-/** Asks before deleting `session` and those of its schedule entries that are not done. */
+/** Asks before deleting `session` and those of its scheduled sessions that are not done. */
 export function DeleteSessionSheet({ session, onDeleted }: DeleteSessionSheetProps) {
   const { t } = useTranslation();
   const sessionStore = useCollectionStore('sessions');
   const scheduleStore = useCollectionStore('scheduledSessions');
-  const [plannedEntries] = useState(() =>
-    findPlannedEntries(scheduleStore.getState().value, session.id),
+  const [plannedSessions] = useState(() =>
+    findPlannedSessions(scheduleStore.getState().value, session.id),
   );
 
   function deleteSession() {
     const isDeleted =
-      scheduleStore.update((entries) => difference(entries, plannedEntries)) &&
+      scheduleStore.update((scheduledSessions) => difference(scheduledSessions, plannedSessions)) &&
       sessionStore.update((sessions) => removeRecord(sessions, session.id));
     if (isDeleted) onDeleted();
   }
@@ -28,7 +28,7 @@ export function DeleteSessionSheet({ session, onDeleted }: DeleteSessionSheetPro
   return (
     <ConfirmSheet
       title={t('training.library.delete.title', { name: session.name })}
-      message={t('training.library.delete.message', { count: plannedEntries.length })}
+      message={t('training.library.delete.message', { count: plannedSessions.length })}
       confirmLabel={t('common.delete')}
       onConfirm={deleteSession}
     />

@@ -18,7 +18,7 @@ export function NewSessionSheet({ scheduleDate }: { scheduleDate?: CalendarDate 
 
   function openEditor(type: SessionType) {
     closeSheet();
-    const session = { id: createId(), type, name: '', rounds: 1, items: [] };
+    const session = { id: createId(), type, name: '', roundCount: 1, items: [] };
     navigation.navigate('SessionEditor', { session, scheduleDate });
   }
 

@@ -6,7 +6,7 @@ import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
 import { Button } from '../../common/Button';
 import { Sheet } from '../../sheets/Sheet';
 import { ActionBar } from '../ActionBar';
-import { ScheduleSessionSheet } from '../schedule/ScheduleSessionSheet';
+import { AddToScheduleSheet } from '../schedule/AddToScheduleSheet';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
 import { SessionDetails } from './SessionDetails';
 
@@ -30,7 +30,7 @@ export function SessionSheet({ session }: { session: Session }) {
 
   function openScheduleForm() {
     closeSheet();
-    openSheet(<ScheduleSessionSheet session={session} />);
+    openSheet(<AddToScheduleSheet session={session} />);
   }
 
   const actionBar = (

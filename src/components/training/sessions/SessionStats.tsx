@@ -22,7 +22,7 @@ export function SessionStats({ session }: { session: SessionContent }) {
   const values = {
     exercises: session.items.length,
     stations: session.items.length,
-    rounds: session.rounds,
+    rounds: session.roundCount,
     sets: setCount,
     reps: repCount,
     distance: distanceM > 0 ? formatDistance(distanceM) : BLANK_TEXT,

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { getDiscipline } from '../../../data/disciplines';
+import { getYear } from '../../../domain/dates';
+import { getElement } from '../../../domain/lists';
+import { formatDelta, formatHundredths, formatTime } from '../../../domain/marks/formatMark';
+import type { Progression } from '../../../domain/records/progression';
+import { isTotal, type Performance } from '../../../domain/records/types';
+import { useCollection } from '../../../hooks/useCollection';
+import { YearChart } from '../../charts/YearChart';
+import { Card } from '../../common/Card';
+import { Text } from '../../common/Text';
+import { Headline } from '../Headline';
+import { formatPerformanceTitle, formatPerformanceValue } from '../performances/formatPerformance';
+import { useComparator } from '../performances/useComparator';
+
+const GAIN_FORMATTERS = {
+  points: formatDelta,
+  metres: (gain: number) => `+${formatHundredths(gain)}`,
+  time: (gain: number) => `−${formatTime(gain)}`,
+};
+
+function getUnit(performance: Performance): keyof typeof GAIN_FORMATTERS {
+  if (isTotal(performance)) return 'points';
+  return getDiscipline(performance.disciplineId).kind === 'track' ? 'time' : 'metres';
+}
+
+/** The best of a series, its gain on the first year, and the chart of every year. */
+export function ProgressionCard({ progression }: { progression: Progression<Performance> }) {
+  const { t } = useTranslation();
+  const profile = useCollection('profile');
+  const { getRating } = useComparator();
+  const { best, yearBests } = progression;
+  const first = getElement(yearBests, 0);
+  const gain = getRating(best) - getRating(first);
+  const unit = getUnit(best);
+
+  return (
+    <Card $gap="sm">
+      <Headline
+        testID="progression-best"
+        label={t('records.progression.best', {
+          title: formatPerformanceTitle(best, profile),
+          year: getYear(best.date),
+        })}
+        value={formatPerformanceValue(best)}
+        unit={unit === 'time' ? undefined : t(`records.units.${unit}`)}
+      >
+        {gain > 0 && (
+          <Text weight="semiBold" color="positive">
+            {t('records.progression.gain', {
+              gain: GAIN_FORMATTERS[unit](gain),
+              year: getYear(first.date),
+            })}
+          </Text>
+        )}
+      </Headline>
+      <YearChart
+        values={yearBests.map((performance) => ({
+          year: getYear(performance.date),
+          value: getRating(performance),
+          label: formatPerformanceValue(performance),
+        }))}
+      />
+      {yearBests.length === 1 && (
+        <Text variant="caption" color="muted" align="center">
+          {t('records.progression.oneYear')}
+        </Text>
+      )}
+    </Card>
+  );
+}

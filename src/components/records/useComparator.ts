@@ -1,9 +1,0 @@
-import { useMemo } from 'react';
-import { createComparator } from '../../data/recordsEquipment';
-import type { Comparator } from '../../domain/records/performances';
-import { useCollection } from '../../hooks/useCollection';
-
-export function useComparator(): Comparator {
-  const profile = useCollection('profile');
-  return useMemo(() => createComparator(profile), [profile]);
-}
