@@ -21,6 +21,12 @@ function openSchedule(scheduledSessions = []) {
   return openTraining({ sessions: [RUN, CIRCUIT], scheduledSessions });
 }
 
+async function completeRun(note) {
+  await press('entry-run', 'entry-complete');
+  await typeText('entry-note', note);
+  await press('form-submit');
+}
+
 function readDates(app) {
   return app.readStored('scheduledSessions').map(({ date }) => date);
 }
@@ -98,9 +104,7 @@ test('one tap marks a session as done', async () => {
 
 test('a session done with a note keeps it after a restart', async () => {
   const app = await openSchedule([createPlannedSession(RUN)]);
-  await press('entry-run', 'entry-complete');
-  await typeText('entry-note', 'Windy');
-  await press('form-submit');
+  await completeRun('Windy');
 
   await app.restart();
   await press('home-tile-training', 'entry-run');
@@ -121,9 +125,7 @@ describe('after the library session is edited', () => {
   });
 
   test('a done session is unchanged by a new note', async () => {
-    await press('entry-run', 'entry-complete');
-    await typeText('entry-note', 'Windy');
-    await press('form-submit');
+    await completeRun('Windy');
 
     expect(screen.getByTestId('entry-run')).toHaveTextContent(/6 reps · 1800 m · Windy/);
   });
@@ -170,6 +172,30 @@ test('a scheduled session can be moved to another day', async () => {
   await press('form-submit');
 
   expect(readDates(app)).toEqual(['2027-06-11']);
+});
+
+test('Undo of a move keeps a completion made after the move', async () => {
+  const app = await openSchedule([createPlannedSession(RUN)]);
+  await press('entry-run', 'entry-move');
+  await app.pickDate('schedule-date', '2027-06-11');
+  await press('form-submit', 'day-2027-06-11');
+  await completeRun('Windy');
+
+  await pressByName('Undo');
+
+  expect(app.readStored('scheduledSessions')).toMatchObject([
+    { date: TODAY, completion: { note: 'Windy' } },
+  ]);
+});
+
+test('Undo of an untick keeps a note written after the untick', async () => {
+  await openSchedule([createDoneSession(RUN, TODAY, 'Windy')]);
+  await press('entry-checkbox-run');
+  await completeRun('Calm');
+
+  await pressByName('Undo');
+
+  expect(screen.getByTestId('entry-run')).toHaveTextContent(/Calm/);
 });
 
 test.each([

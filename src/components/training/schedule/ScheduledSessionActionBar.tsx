@@ -9,7 +9,7 @@ import { formatDay } from './formatCalendar';
 import { MoveFormSheet } from './MoveFormSheet';
 import { useScheduledSessionActions } from './useScheduledSessionActions';
 
-/** The secondary actions of `ScheduledSessionSheet`. Each closes that sheet, whose props would be stale. */
+/** Each action closes the enclosing `ScheduledSessionSheet`, whose props would be stale. */
 export function ScheduledSessionActionBar({ scheduledSession, session }: ResolvedScheduledSession) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -27,10 +27,21 @@ export function useScheduledSessionActions({
   );
   const { name } = session;
 
-  function saveWithUndo(changedSession: ScheduledSession, message: string): boolean {
-    const isSaved = saveRecord(changedSession);
-    if (isSaved) showToast({ message, onUndo: () => saveRecord(scheduledSession) });
-    return isSaved;
+  /** Passes the stored record to `update`, because it can change before an Undo. */
+  function updateRecord(update: (current: ScheduledSession) => ScheduledSession): boolean {
+    return store.update((records) =>
+      records.map((record) => (record.id === scheduledSession.id ? update(record) : record)),
+    );
+  }
+
+  function restoreDate() {
+    updateRecord((current) => ({ ...current, date: scheduledSession.date }));
+  }
+
+  /** Keeps a newer completion that has a note. */
+  function restoreCompletion() {
+    const { completion } = scheduledSession;
+    updateRecord((current) => (current.completion?.note ? current : { ...current, completion }));
   }
 
   function markDone(note: string): boolean {
@@ -42,17 +53,17 @@ export function useScheduledSessionActions({
       showToast({ message: t('training.schedule.staysDone', { name }), isError: true });
       return false;
     }
-    return saveWithUndo(
-      omit(scheduledSession, 'completion'),
-      t('training.schedule.markedNotDone', { name }),
-    );
+    const isSaved = updateRecord((current) => omit(current, 'completion'));
+    const message = t('training.schedule.markedNotDone', { name });
+    if (isSaved) showToast({ message, onUndo: restoreCompletion });
+    return isSaved;
   }
 
   function moveToDate(date: CalendarDate): boolean {
-    return saveWithUndo(
-      { ...scheduledSession, date },
-      t('training.schedule.moved', { date: formatDate(date) }),
-    );
+    const isSaved = updateRecord((current) => ({ ...current, date }));
+    const message = t('training.schedule.moved', { date: formatDate(date) });
+    if (isSaved) showToast({ message, onUndo: restoreDate });
+    return isSaved;
   }
 
   function removeFromSchedule(removedSessions: ScheduledSession[]): boolean {
