@@ -38,6 +38,12 @@ test('omits a row with a mark status', () => {
   expect(extractResults(DECATHLON, { discus: { markStatus: 'NM' } }).marks).toHaveLength(9);
 });
 
+test('omits the marks after a DNS', () => {
+  const { marks } = extractResults(DECATHLON, { 'long-jump': { markStatus: 'DNS' } });
+
+  expect(marks.map(({ disciplineId }) => disciplineId)).toEqual(['100m']);
+});
+
 test('keeps the total of an event with a no mark', () => {
   expect(extractResults(DECATHLON, { discus: { markStatus: 'NM' } }).total).not.toBeNull();
 });

@@ -33,8 +33,9 @@ export function extractSetResults(
   const ageGroup = getScorecardAgeGroup(resultSet, dateOfBirth);
   const sharedFields = { resultSetId, competition, eventId, date, ageGroup };
 
-  const marks = rows.flatMap(({ entry, parameters: { discipline } }) =>
-    isMeasured(entry)
+  // `points` is null for a mark after a DNS.
+  const marks = rows.flatMap(({ entry, points, parameters: { discipline } }) =>
+    isMeasured(entry) && points !== null
       ? {
           ...sharedFields,
           ...entry,
