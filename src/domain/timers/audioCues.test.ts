@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createCircuitPlan, createRepeatPlan } from '../../../test/timerPlans';
 import { findNextCue } from './audioCues';
+import { LEAD_IN_MS } from './phases';
 
 function listCues(plan, fromMs = 0) {
   const cue = findNextCue(plan, fromMs);
@@ -13,12 +14,23 @@ function listTransitionClips(plan) {
     .map(({ clip }) => clip);
 }
 
-test('a countdown fills the last three seconds of each phase', () => {
+test('a countdown fills the last three seconds of a phase', () => {
   const cues = listCues(createRepeatPlan([10], 1));
 
   expect(cues.map(({ elapsedMs, clip }) => `${elapsedMs / 1000} ${clip}`).join(', ')).toBe(
     '0 get-ready, 2 three, 3 two, 4 one, 5 go, 12 three, 13 two, 14 one, 15 finished',
   );
+});
+
+test.each([
+  [5, 'go three two one finished'],
+  [4, 'go two one finished'],
+  [3, 'go one finished'],
+  [2, 'go finished'],
+])('a phase of %i s has the cues "%s"', (durationS, expectedClips) => {
+  const cues = listCues(createRepeatPlan([durationS], 1), LEAD_IN_MS);
+
+  expect(cues.map(({ clip }) => clip).join(' ')).toBe(expectedClips);
 });
 
 test('a repeat timer names each interval after the first', () => {
