@@ -4,7 +4,7 @@ import type { AppDriver } from './AppDriver';
 /** Exports from Profile and returns the text of the downloaded file. */
 export async function exportFile(app: AppDriver) {
   const download = app.page.waitForEvent('download');
-  await app.press('export', 'export-confirm');
+  await app.press('export', 'export-confirm', 'confirm-accept');
   return readFile(await (await download).path(), 'utf8');
 }
 

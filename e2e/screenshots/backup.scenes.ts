@@ -1,5 +1,5 @@
 import { createExportText } from '../../test/backups';
-import { exportFile, pickFile } from '../backupFiles';
+import { pickFile } from '../backupFiles';
 import { test } from '../fixtures';
 
 test('export and delete all', async ({ app }) => {
@@ -9,8 +9,10 @@ test('export and delete all', async ({ app }) => {
   await app.captureScreenshot('backup-profile');
   await app.press('export');
   await app.captureScreenshot('backup-export');
-  await app.press('sheet-close');
-  await exportFile(app);
+  await app.press('export-confirm');
+  await app.getElement('confirm-accept').waitFor();
+  await app.captureScreenshot('backup-export-outcome');
+  await app.press('confirm-accept');
   await app.captureScreenshot('backup-profile-exported');
   await app.press('delete-all');
   await app.captureScreenshot('backup-delete');

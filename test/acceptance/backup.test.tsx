@@ -45,13 +45,24 @@ describe('export', () => {
     expect(app.getSharedExport().collections).toEqual(exportV1.collections);
   });
 
-  test('records the time of the export', async () => {
+  test('records the time of an export that was saved or sent', async () => {
     await openProfile();
 
-    await press('export', 'export-confirm');
+    await press('export', 'export-confirm', 'confirm-accept');
 
     expect(screen.getByTestId('last-export')).toHaveTextContent(/Today9 Jun 2027 · 12:00/);
   });
+
+  test.each(['confirm-cancel', 'sheet-close'])(
+    'does not record an export after %s',
+    async (testId) => {
+      const app = await openProfile();
+
+      await press('export', 'export-confirm', testId);
+
+      expect(app.readStored('profile').lastExportedAt).toBeNull();
+    },
+  );
 
   test.each([
     ['Never', null],
@@ -115,7 +126,7 @@ describe('import', () => {
     const app = await openProfile({ data: { resultSets } });
     await app.pickFile(createExportText());
 
-    await press('export-first', 'export-confirm', 'import-confirm');
+    await press('export-first', 'export-confirm', 'confirm-accept', 'import-confirm');
 
     expect(app.getSharedExport().collections.resultSets.data).toEqual(resultSets);
     expect(app.readStored('resultSets')).toEqual(FIXTURE_VALUES.resultSets);

@@ -49,7 +49,7 @@ test('keeps the data on Cancel', async () => {
 test('returns to the question after the offered export', async () => {
   const { services } = await openDeleteSheet();
 
-  await press('export-first', 'export-confirm');
+  await press('export-first', 'export-confirm', 'confirm-accept');
 
   expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
   expect(screen.getByText('Delete all data?')).toBeOnTheScreen();

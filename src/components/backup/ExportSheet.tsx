@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '../../domain/dates';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
-import { useCloseSheet } from '../../hooks/useSheet';
+import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useStores } from '../../hooks/useStores';
 import { serializeBackup } from '../../storage/backup/serializeBackup';
 import { isReadOnly } from '../../stores/createCollectionStore';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Sheet } from '../sheets/Sheet';
 import { ExportWarnings } from './ExportWarnings';
 import { formatPartNames } from './formatPartNames';
@@ -19,9 +20,14 @@ export function ExportSheet() {
   const { t } = useTranslation();
   const { clock, sharing } = useServices();
   const { collections, createSnapshot } = useStores();
+  const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const showToast = useShowToast();
   const updateProfile = useUpdateProfile();
+
+  function recordExport(lastExportedAt: number) {
+    if (!isReadOnly(collections.profile.getState())) updateProfile({ lastExportedAt });
+  }
 
   const [isExporting, startExport] = usePendingAction(async () => {
     const snapshot = await createSnapshot();
@@ -37,12 +43,22 @@ export function ExportSheet() {
       return;
     }
 
-    if (!isReadOnly(collections.profile.getState())) updateProfile({ lastExportedAt: exportedAt });
     if (snapshot.incomplete.length > 0) {
       const names = formatPartNames(snapshot.incomplete);
       showToast({ message: t('backup.incomplete', { names }), isError: true });
     }
     closeSheet();
+    // `shareFile` also resolves if the share sheet is cancelled, and reports no outcome.
+    openSheet(
+      <ConfirmSheet
+        title={t('backup.export.outcome.title')}
+        message={t('backup.export.outcome.message')}
+        confirmLabel={t('backup.export.outcome.confirm')}
+        cancelLabel={t('backup.export.outcome.cancel')}
+        isDestructive={false}
+        onConfirm={() => recordExport(exportedAt)}
+      />,
+    );
   });
 
   return (
