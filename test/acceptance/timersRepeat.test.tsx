@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
+import { AccessibilityInfo } from 'react-native';
 import { LEAD_IN_MS } from '../../src/domain/timers/phases';
 import { advanceTime, press, pressByName, pressKeys, typeText } from '../actions';
 import { openTimer } from '../timers';
@@ -78,6 +79,16 @@ describe('intervals', () => {
     await pressKeys(`${keys}⏎`);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('announces a rejected duration to screen readers', async () => {
+    await openRepeatTimer([30], 2);
+    await press('interval-0');
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await pressKeys('175⏎');
+
+    expect(announce.mock.calls).toEqual([['Seconds after the minutes must be under 60.']]);
   });
 });
 

@@ -1,9 +1,7 @@
 import { Fragment } from 'react';
-import styled from 'styled-components/native';
 import { useCloseSheet } from '../../hooks/useSheet';
-import { spacing } from '../../theme/tokens';
 import { Chip } from '../common/Chip';
-import { Row } from '../common/Layout';
+import { ChipGrid } from '../common/ChipGrid';
 import type { Option } from '../common/Option';
 import { Section } from '../common/Section';
 import { Sheet } from './Sheet';
@@ -16,11 +14,6 @@ type OptionSheetProps<T> = {
   value: T;
   onChange: (value: T) => void;
 };
-
-const ChipGrid = styled(Row)`
-  flex-wrap: wrap;
-  column-gap: ${spacing.sm}px;
-`;
 
 /** A single choice among groups of chips. Pressing one closes the sheet. */
 export function OptionSheet<T>({ groups, value, onChange, ...sheetProps }: OptionSheetProps<T>) {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   formatDuration,
@@ -7,14 +6,9 @@ import {
   parseDurationDigits,
 } from '../../domain/timers/duration';
 import { useCloseSheet } from '../../hooks/useSheet';
-import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
-import { Text } from '../common/Text';
-import { Keypad } from '../keypad/Keypad';
-import { createClearKey } from '../keypad/keys';
-import { useDigitInput } from '../keypad/useDigitInput';
-import { Sheet } from '../sheets/Sheet';
+import { DigitInputSheet, type ParsedDigits } from '../keypad/DigitInputSheet';
 
 const MAX_DIGIT_COUNT = 4;
 const COMMON_DURATIONS_S = [10, 15, 20, 30, 45, 60, 90, 120, 180, 300];
@@ -45,9 +39,6 @@ export function DurationSheet({
 }: DurationSheetProps) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
-  const input = useDigitInput(toDigits(initialValue), MAX_DIGIT_COUNT);
-  const [rejection, setRejection] = useState<{ text: string; message: string } | null>(null);
-  const error = rejection?.text === input.text ? rejection.message : null;
   const isInRange = (durationS: number) => durationS >= min && durationS <= max;
 
   function submitDuration(durationS: number) {
@@ -55,62 +46,28 @@ export function DurationSheet({
     onSubmit(durationS);
   }
 
-  function rejectInput(message: string) {
-    setRejection({ text: input.text, message });
-    input.selectText();
-  }
-
-  function submitInput() {
-    const durationS = parseDurationDigits(input.text);
-    if (input.text === '' && onClear) {
-      closeSheet();
-      onClear();
-    } else if (durationS === null) {
-      rejectInput(t('timers.duration.invalidSeconds'));
-    } else if (isInRange(durationS)) {
-      submitDuration(durationS);
-    } else {
-      rejectInput(
-        t('timers.duration.range', { min: formatDuration(min), max: formatDuration(max) }),
-      );
-    }
+  function parseDigits(digits: string): ParsedDigits {
+    const durationS = parseDurationDigits(digits);
+    if (durationS === null) return { error: t('timers.duration.invalidSeconds') };
+    if (isInRange(durationS)) return { value: durationS };
+    return {
+      error: t('timers.duration.range', { min: formatDuration(min), max: formatDuration(max) }),
+    };
   }
 
   return (
-    <Sheet
+    <DigitInputSheet
+      inputTestID="duration-input"
       title={title}
-      keypad={
-        <Keypad
-          onCharacter={input.typeDigit}
-          onBackspace={input.deleteDigit}
-          onEnter={submitInput}
-          enterText={t('common.use')}
-          sideKey={createClearKey(input.clearText)}
-        />
-      }
+      unit={t('timers.duration.unit')}
+      hint={t('timers.duration.hint')}
+      initialDigits={toDigits(initialValue)}
+      maxDigitCount={MAX_DIGIT_COUNT}
+      formatDigits={formatDurationDigits}
+      parseDigits={parseDigits}
+      onSubmit={onSubmit}
+      onClear={onClear}
     >
-      <Card $tone={error ? 'negative' : 'accent'} accessible aria-live="polite">
-        <Text variant="label" align="center">
-          {t('timers.duration.unit')}
-        </Text>
-        <Text
-          testID="duration-input"
-          variant="hero"
-          align="center"
-          color={input.text ? 'text' : 'muted'}
-          isNumeric
-        >
-          {formatDurationDigits(input.text)}
-        </Text>
-      </Card>
-      <Text
-        variant="caption"
-        align="center"
-        color={error ? 'negative' : 'muted'}
-        aria-live="polite"
-      >
-        {error ?? t('timers.duration.hint')}
-      </Text>
       <ChipRow>
         {COMMON_DURATIONS_S.filter(isInRange).map((durationS) => (
           <Chip
@@ -122,6 +79,6 @@ export function DurationSheet({
           />
         ))}
       </ChipRow>
-    </Sheet>
+    </DigitInputSheet>
   );
 }

@@ -30,11 +30,7 @@ export function insertAthletes(
   newAthletes: Athlete[],
   index = competition.athletes.length,
 ): Competition {
-  const { athletes } = competition;
-  return {
-    ...competition,
-    athletes: [...athletes.slice(0, index), ...newAthletes, ...athletes.slice(index)],
-  };
+  return { ...competition, athletes: competition.athletes.toSpliced(index, 0, ...newAthletes) };
 }
 
 export function removeAthlete(competition: Competition, athleteId: string): Competition {

@@ -1,5 +1,4 @@
 export const MAX_ITEM_COUNT = 30;
-export const MAX_ROUND_COUNT = 99;
 export const MAX_SET_COUNT = 99;
 export const MAX_REP_COUNT = 999;
 export const MAX_DISTANCE_M = 50_000;

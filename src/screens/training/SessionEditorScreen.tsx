@@ -16,7 +16,7 @@ import { ItemListField } from '../../components/training/editor/ItemListField';
 import { AddToScheduleSheet } from '../../components/training/schedule/AddToScheduleSheet';
 import { SessionStats } from '../../components/training/sessions/SessionStats';
 import type { CalendarDate } from '../../domain/dates';
-import { MAX_ROUND_COUNT } from '../../domain/training/limits';
+import { MAX_ROUND_COUNT } from '../../domain/timers/settings';
 import { findPlannedSessions } from '../../domain/training/schedule';
 import type { Session, SessionItem } from '../../domain/training/types';
 import { useCollectionSelector, useCollectionStore } from '../../hooks/useCollection';

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { createCircuitPlan, createRepeatPlan } from '../../../test/timerPlans';
 import { MAX_DURATION_S } from '../../domain/timers/duration';
+import { MAX_ROUND_COUNT } from '../../domain/timers/settings';
 import { createStopwatch } from '../../domain/timers/stopwatch';
-import { MAX_ITEM_COUNT, MAX_ROUND_COUNT } from '../../domain/training/limits';
+import { MAX_ITEM_COUNT } from '../../domain/training/limits';
 import { timerCollections } from './timers';
 
 const checkpoint = { elapsedMs: 0, wallTimeMs: 1 };

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { MAX_DURATION_S } from '../../domain/timers/duration';
+import { MAX_ROUND_COUNT } from '../../domain/timers/settings';
 import {
   MAX_DISTANCE_M,
   MAX_ITEM_COUNT,
   MAX_LOAD_KG,
   MAX_REP_COUNT,
-  MAX_ROUND_COUNT,
   MAX_SET_COUNT,
   MAX_SPLIT_COUNT,
 } from '../../domain/training/limits';

@@ -4,9 +4,9 @@ import { findRepeatedBibs } from '../../../domain/competition/bibs';
 import type { Athlete } from '../../../domain/competition/types';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { spacing } from '../../../theme/tokens';
-import { IconButton } from '../../common/IconButton';
 import { Fill, Row } from '../../common/Layout';
 import { Notice } from '../../common/Notice';
+import { RowIconButton } from '../../common/RowIconButton';
 import { VirtualList } from '../../common/VirtualList';
 import { CompetitionLayout, type CompetitionTabProps } from '../CompetitionLayout';
 import { useOpenScorecard } from '../useOpenScorecard';
@@ -16,10 +16,6 @@ import { EditAthleteSheet } from './EditAthleteSheet';
 
 const Content = styled(Fill)`
   padding-top: ${spacing.md}px;
-`;
-
-const EditButton = styled(IconButton)`
-  margin-right: -${spacing.md}px;
 `;
 
 export function AthletesTab({ competition, onTabChange }: CompetitionTabProps) {
@@ -53,7 +49,7 @@ export function AthletesTab({ competition, onTabChange }: CompetitionTabProps) {
             onPress={() => openScorecard(athlete.id)}
           />
         </Fill>
-        <EditButton
+        <RowIconButton
           icon="create-outline"
           size={20}
           color="muted"

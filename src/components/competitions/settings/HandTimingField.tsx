@@ -1,11 +1,9 @@
 import xor from 'lodash/xor';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 import { getEventDisciplines } from '../../../data/events';
 import type { CombinedEvent, DisciplineId } from '../../../domain/events/types';
-import { spacing } from '../../../theme/tokens';
 import { Chip } from '../../common/Chip';
-import { Row } from '../../common/Layout';
+import { ChipGrid } from '../../common/ChipGrid';
 import { Field } from '../../forms/Field';
 
 type HandTimingFieldProps = {
@@ -13,11 +11,6 @@ type HandTimingFieldProps = {
   value: DisciplineId[];
   onChange: (disciplineIds: DisciplineId[]) => void;
 };
-
-const Chips = styled(Row)`
-  flex-wrap: wrap;
-  column-gap: ${spacing.sm}px;
-`;
 
 /** One switch per race; renders nothing if `event` has no race. */
 export function HandTimingField({ event, value, onChange }: HandTimingFieldProps) {
@@ -27,7 +20,7 @@ export function HandTimingField({ event, value, onChange }: HandTimingFieldProps
 
   return (
     <Field label={t('competitions.form.handTiming')} hint={t('competitions.form.handTimingHint')}>
-      <Chips>
+      <ChipGrid>
         {races.map(({ id, name }) => (
           <Chip
             key={id}
@@ -38,7 +31,7 @@ export function HandTimingField({ event, value, onChange }: HandTimingFieldProps
             onPress={() => onChange(xor(value, [id]))}
           />
         ))}
-      </Chips>
+      </ChipGrid>
     </Field>
   );
 }

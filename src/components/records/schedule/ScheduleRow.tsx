@@ -8,11 +8,10 @@ import { countDaysUntil, parseCalendarDate, type CalendarDate } from '../../../d
 import type { ScheduledCompetition } from '../../../domain/records/types';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { formatDate, joinDetails } from '../../../i18n/formatText';
-import { spacing } from '../../../theme/tokens';
 import { Badge } from '../../common/Badge';
-import { IconButton } from '../../common/IconButton';
 import { Fill, Row } from '../../common/Layout';
 import { ListRow } from '../../common/ListRow';
+import { RowIconButton } from '../../common/RowIconButton';
 import { Text } from '../../common/Text';
 import { formatCountdown } from '../formatCountdown';
 import { ScheduleFormSheet } from './ScheduleFormSheet';
@@ -20,10 +19,6 @@ import { ScheduleFormSheet } from './ScheduleFormSheet';
 const DateBadge = styled(Badge)`
   width: 46px;
   height: 48px;
-`;
-
-const CalculatorButton = styled(IconButton)`
-  margin-right: -${spacing.sm}px;
 `;
 
 type ScheduleRowProps = {
@@ -67,7 +62,7 @@ export function ScheduleRow({ competition, today, isUpcoming }: ScheduleRowProps
         />
       </Fill>
       {eventId !== null && (
-        <CalculatorButton
+        <RowIconButton
           icon="calculator-outline"
           color="accentText"
           label={t('records.schedule.openCalculatorFor', { name })}

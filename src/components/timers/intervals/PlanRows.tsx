@@ -1,25 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_ROUND_COUNT } from '../../../domain/timers/settings';
-import type { ColorName } from '../../../theme/colors';
-import { Badge, IconBadge } from '../../common/Badge';
+import { IconBadge } from '../../common/Badge';
 import { ListRow } from '../../common/ListRow';
-import { Text } from '../../common/Text';
 import { StepperRow } from '../../forms/StepperRow';
-
-export function IndexBadge({ index, color }: { index: number; color: ColorName }) {
-  return (
-    <Badge $color={color} aria-hidden>
-      <Text
-        variant="title"
-        color={color === 'accent' ? 'accentText' : color}
-        allowFontScaling={false}
-        isNumeric
-      >
-        {index + 1}
-      </Text>
-    </Badge>
-  );
-}
 
 export function AddRow(props: { title: string; onPress: () => void; testID: string }) {
   return (

@@ -10,10 +10,11 @@ import { IconButton } from '../../common/IconButton';
 import { Fill, Row } from '../../common/Layout';
 import { ListCard } from '../../common/ListCard';
 import { ListRow } from '../../common/ListRow';
+import { NumberBadge } from '../../common/NumberBadge';
 import { Text } from '../../common/Text';
 import { DurationSheet } from '../DurationSheet';
 import { formatStepName, getStepColor } from './describePlan';
-import { AddRow, IndexBadge, RoundCountRow } from './PlanRows';
+import { AddRow, RoundCountRow } from './PlanRows';
 
 type RepeatFieldsProps = { value: Repeat; onChange: (repeat: Repeat) => void };
 
@@ -55,7 +56,7 @@ export function RepeatFields({ value: { intervalsS, roundCount }, onChange }: Re
             <ListRow
               testID={`interval-${index}`}
               leading={
-                <IndexBadge index={index} color={getStepColor({ kind: 'interval', index })} />
+                <NumberBadge number={index + 1} color={getStepColor({ kind: 'interval', index })} />
               }
               title={formatStepName({ kind: 'interval', index })}
               trailing={

@@ -3,8 +3,8 @@ import { formatDuration } from '../../../domain/timers/duration';
 import type { Station } from '../../../domain/timers/types';
 import { joinDetails } from '../../../i18n/formatText';
 import { ListRow } from '../../common/ListRow';
+import { NumberBadge } from '../../common/NumberBadge';
 import { formatStationName } from './describePlan';
-import { IndexBadge } from './PlanRows';
 
 type StationRowProps = { station: Station; index: number; onPress: () => void };
 
@@ -13,7 +13,7 @@ export function StationRow({ station, index, onPress }: StationRowProps) {
   return (
     <ListRow
       testID={`station-${index}`}
-      leading={<IndexBadge index={index} color="accent" />}
+      leading={<NumberBadge number={index + 1} color="accent" />}
       title={formatStationName(station, index)}
       subtitle={joinDetails(
         t('timers.circuit.workDuration', { duration: formatDuration(station.workS) }),

@@ -7,13 +7,14 @@ import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/tokens';
 import { PaceChart } from '../../charts/PaceChart';
 import { Card, type CardTone } from '../../common/Card';
-import { Row, Stack } from '../../common/Layout';
+import { EqualColumns } from '../../common/EqualColumns';
+import { Stack } from '../../common/Layout';
 import { Text } from '../../common/Text';
 import { formatDistance } from '../formatSession';
 import { describeFade, findExtreme } from './describeAnalysis';
 
-const HalfCard = styled(Card)`
-  flex: 1;
+const CompactCard = styled(Card)`
+  flex-grow: 1;
   padding: ${spacing.md}px;
 `;
 
@@ -28,7 +29,7 @@ type FigureCardProps = {
 function FigureCard({ name, value, detail, tone, color }: FigureCardProps) {
   const { t } = useTranslation();
   return (
-    <HalfCard testID={`analysis-${name}`} $tone={tone} accessible>
+    <CompactCard testID={`analysis-${name}`} $tone={tone} accessible>
       <Text variant="label">{t(`training.analysis.${name}`)}</Text>
       <Text
         variant={tone ? 'title' : 'stat'}
@@ -42,7 +43,7 @@ function FigureCard({ name, value, detail, tone, color }: FigureCardProps) {
       <Text variant="caption" color="muted">
         {detail}
       </Text>
-    </HalfCard>
+    </CompactCard>
   );
 }
 
@@ -61,7 +62,7 @@ export function AnalysisSummary({ analysis }: { analysis: RunAnalysis }) {
 
   return (
     <Stack $gap="sm">
-      <Row $gap="sm" $align="stretch">
+      <EqualColumns>
         <FigureCard
           name="mean"
           value={formatTime(meanPace)}
@@ -73,11 +74,11 @@ export function AnalysisSummary({ analysis }: { analysis: RunAnalysis }) {
           color={fade.color}
           detail={t(`training.analysis.trends.${fade.trend}`)}
         />
-      </Row>
-      <Row $gap="sm" $align="stretch">
+      </EqualColumns>
+      <EqualColumns>
         <FigureCard name="fastest" tone="positive" {...describeSplit(fastestIndex)} />
         <FigureCard name="slowest" tone="negative" {...describeSplit(slowestIndex)} />
-      </Row>
+      </EqualColumns>
       <Card $gap="sm">
         <Text variant="label" role="heading">
           {t('training.analysis.chartTitle', { distance })}

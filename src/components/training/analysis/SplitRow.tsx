@@ -7,9 +7,9 @@ import type { RunSplit } from '../../../domain/training/types';
 import { formatRangeWarning } from '../../../i18n/formatRangeWarning';
 import { joinDetails } from '../../../i18n/formatText';
 import { ListRow } from '../../common/ListRow';
+import { NumberBadge } from '../../common/NumberBadge';
 import { Text } from '../../common/Text';
 import { formatDistance } from '../formatSession';
-import { NumberBadge } from '../NumberBadge';
 import { findExtreme } from './describeAnalysis';
 
 type SplitRowProps = {

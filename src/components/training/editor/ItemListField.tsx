@@ -6,13 +6,12 @@ import type { SessionItem, SessionType } from '../../../domain/training/types';
 import { useProfile } from '../../../hooks/useProfile';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { Button } from '../../common/Button';
-import { IconButton } from '../../common/IconButton';
 import { Fill, Row } from '../../common/Layout';
 import { ListCard } from '../../common/ListCard';
 import { Notice } from '../../common/Notice';
+import { RowIconButton } from '../../common/RowIconButton';
 import { Field } from '../../forms/Field';
 import { describeItem } from '../formatSession';
-import { RowAccessories } from '../RowAccessories';
 import { ItemRow } from '../sessions/ItemRow';
 import { createItem } from './itemForm';
 import { ItemFormSheet } from './ItemFormSheet';
@@ -61,24 +60,23 @@ export function ItemListField({ type, value: items, error, onChange }: ItemListF
             onPress={() => openItemForm(item, index)}
           />
         </Fill>
-        <RowAccessories>
-          <IconButton
-            icon="arrow-up"
-            size={20}
-            color="muted"
-            label={t('training.editor.moveUp', { name })}
-            disabled={index === 0}
-            onPress={() => onChange(swapWithNext(items, index - 1))}
-          />
-          <IconButton
-            icon="arrow-down"
-            size={20}
-            color="muted"
-            label={t('training.editor.moveDown', { name })}
-            disabled={index === items.length - 1}
-            onPress={() => onChange(swapWithNext(items, index))}
-          />
-        </RowAccessories>
+        <RowIconButton
+          isLast={false}
+          icon="arrow-up"
+          size={20}
+          color="muted"
+          label={t('training.editor.moveUp', { name })}
+          disabled={index === 0}
+          onPress={() => onChange(swapWithNext(items, index - 1))}
+        />
+        <RowIconButton
+          icon="arrow-down"
+          size={20}
+          color="muted"
+          label={t('training.editor.moveDown', { name })}
+          disabled={index === items.length - 1}
+          onPress={() => onChange(swapWithNext(items, index))}
+        />
       </Row>
     );
   }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ResolvedScheduledSession } from '../../../domain/training/schedule';
 import { useOpenSheet } from '../../../hooks/useSheet';
-import { IconButton } from '../../common/IconButton';
+import { RowIconButton } from '../../common/RowIconButton';
 import { SessionRow } from '../sessions/SessionRow';
 import { StartCircuitButton } from '../sessions/StartCircuitButton';
 import { ScheduledSessionSheet } from './ScheduledSessionSheet';
@@ -22,8 +22,10 @@ export function ScheduledSessionRow({ scheduledSession, session }: ResolvedSched
         openSheet(<ScheduledSessionSheet scheduledSession={scheduledSession} session={session} />)
       }
     >
-      {session.type === 'circuit' && !isDone && <StartCircuitButton session={session} />}
-      <IconButton
+      {session.type === 'circuit' && !isDone && (
+        <StartCircuitButton session={session} isLast={false} />
+      )}
+      <RowIconButton
         testID={`entry-checkbox-${scheduledSession.sessionId}`}
         role="checkbox"
         aria-checked={isDone}

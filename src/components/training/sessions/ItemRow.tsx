@@ -1,9 +1,9 @@
 import type { SessionItem, SessionType } from '../../../domain/training/types';
 import { useProfile } from '../../../hooks/useProfile';
 import { ListRow } from '../../common/ListRow';
+import { NumberBadge } from '../../common/NumberBadge';
 import { ACTIVITY_STYLES } from '../activityStyles';
 import { describeItem } from '../formatSession';
-import { NumberBadge } from '../NumberBadge';
 
 type ItemRowProps = { type: SessionType; item: SessionItem; index: number; onPress?: () => void };
 

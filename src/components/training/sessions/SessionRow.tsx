@@ -6,14 +6,13 @@ import { Fill, Row } from '../../common/Layout';
 import { ListRow } from '../../common/ListRow';
 import { ActivityBadge } from '../ActivityBadge';
 import { formatSessionSummary } from '../formatSession';
-import { RowAccessories } from '../RowAccessories';
 
 type SessionRowProps = {
   session: SessionContent;
   note?: string;
   onPress: () => void;
   testID: string;
-  /** Separate controls at the end of the row. */
+  /** `RowIconButton` elements at the end of the row. */
   children?: ReactNode;
 };
 
@@ -30,7 +29,7 @@ export function SessionRow({ session, note, children, ...touchableProps }: Sessi
           {...touchableProps}
         />
       </Fill>
-      {children ? <RowAccessories>{children}</RowAccessories> : null}
+      {children}
     </Row>
   );
 }

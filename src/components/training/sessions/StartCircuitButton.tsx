@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { toCircuit } from '../../../domain/training/sessions';
 import type { SessionContent } from '../../../domain/training/types';
-import { IconButton } from '../../common/IconButton';
+import { RowIconButton } from '../../common/RowIconButton';
 import { useStartCircuit } from '../../timers/useStartCircuit';
 
-export function StartCircuitButton({ session }: { session: SessionContent }) {
+type StartCircuitButtonProps = { session: SessionContent; isLast?: boolean };
+
+export function StartCircuitButton({ session, isLast }: StartCircuitButtonProps) {
   const { t } = useTranslation();
   const startCircuit = useStartCircuit();
   return (
-    <IconButton
+    <RowIconButton
       testID="session-start"
+      isLast={isLast}
       icon="play-circle"
       size={30}
       color="sprints"
