@@ -10,7 +10,7 @@ import { formatRowName } from '../../i18n/formatEquipment';
 import { BLANK_TEXT, joinDetails } from '../../i18n/formatText';
 import { Text } from '../common/Text';
 import { MarkRow } from '../marks/MarkRow';
-import { DisciplineNotesButton } from '../records/DisciplineNotesButton';
+import { DisciplineNotesButton } from '../records/notes/DisciplineNotesButton';
 import { describeRow } from './describeRow';
 import type { EntryMode } from './useScorecardEntry';
 

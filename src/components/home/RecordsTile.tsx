@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { countDaysUntil } from '../../domain/records/schedule';
-import { formatCountdown } from '../records/formatCountdown';
-import { useSchedule } from '../records/useSchedule';
+import { countDaysUntil } from '../../domain/dates';
+import { formatCountdown } from '../records/schedule/formatCountdown';
+import { useSchedule } from '../records/schedule/useSchedule';
 import { HomeTile } from './HomeTile';
 
 export function RecordsTile() {

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { findMainEntry } from '../../domain/training/schedule';
+import { findMainScheduledSession } from '../../domain/training/schedule';
 import { useToday } from '../../hooks/useToday';
-import { useScheduleEntries } from '../training/schedule/useScheduleEntries';
+import { useScheduledSessions } from '../training/schedule/useScheduledSessions';
 import { HomeTile } from './HomeTile';
 
 export function TrainingTile() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mainEntry = findMainEntry(useScheduleEntries(useToday()));
-  const status = mainEntry?.entry.completion ? 'done' : 'today';
+  const mainSession = findMainScheduledSession(useScheduledSessions(useToday()));
+  const status = mainSession?.scheduledSession.completion ? 'done' : 'today';
 
   return (
     <HomeTile
@@ -18,8 +18,8 @@ export function TrainingTile() {
       color="jumps"
       title={t('training.title')}
       subtitle={
-        mainEntry
-          ? t(`training.tile.${status}`, { name: mainEntry.session.name })
+        mainSession
+          ? t(`training.tile.${status}`, { name: mainSession.session.name })
           : t('training.tile.idle')
       }
       onPress={() => navigation.navigate('Training')}

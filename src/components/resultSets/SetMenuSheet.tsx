@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { useShare } from '../../hooks/useShare';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { formatDate } from '../../i18n/formatText';
-import { useAddSetToRecords } from '../records/useAddSetToRecords';
+import { useAddSetToRecords } from '../records/history/useAddSetToRecords';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { MenuSheet } from '../sheets/MenuSheet';
 import { formatScorecardText } from './formatScorecardText';

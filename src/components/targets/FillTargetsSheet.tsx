@@ -7,7 +7,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useResultSets } from '../../hooks/useResultSets';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { formatDate, joinDetails } from '../../i18n/formatText';
-import { useBestTargetItems } from '../records/useBestTargetItems';
+import { useBestTargetItems } from '../records/bests/useBestTargetItems';
 import { MenuSheet, type MenuItem } from '../sheets/MenuSheet';
 import { TargetTotalSheet } from './TargetTotalSheet';
 import { useCopyToTargets } from './useCopyToTargets';

@@ -1,7 +1,6 @@
 import memoize from 'lodash/memoize';
 import type { Equipment } from '../../domain/events/equipment';
 import type { CombinedEvent, DisciplineId } from '../../domain/events/types';
-import { roundUpToTenth } from '../../domain/marks/formatMark';
 import { getMainEventId, type Profile } from '../../domain/profile';
 import { isMastersGroup } from '../../domain/records/ageGroups';
 import { getSubjectId, type Comparator } from '../../domain/records/performances';
@@ -11,7 +10,7 @@ import {
   type Performance,
   type RecordedMark,
 } from '../../domain/records/types';
-import { getStandardHandCorrection } from '../../domain/scoring/scoreMark';
+import { correctHandTime } from '../../domain/scoring/scoreMark';
 import { getDiscipline } from '../disciplines';
 import { findEquipment, findRowEquipment } from '../equipment';
 import { getEvent } from '../events';
@@ -115,13 +114,12 @@ export function createComparator(profile: Profile): Comparator {
   function getRating(performance: Performance): number {
     if (isTotal(performance)) return performance.total;
     const { disciplineId, mark, isHandTimed } = performance;
-    const { kind, distanceM = 0 } = getDiscipline(disciplineId);
-    if (kind !== 'track') return mark;
+    const discipline = getDiscipline(disciplineId);
+    if (discipline.kind !== 'track') return mark;
     if (!isHandTimed) return -mark;
 
     const equipment = findMarkEquipment(performance, profile);
-    const raceDistanceM = equipment && 'distanceM' in equipment ? equipment.distanceM : distanceM;
-    return -(roundUpToTenth(mark) + getStandardHandCorrection(raceDistanceM));
+    return -correctHandTime(mark, { discipline, equipment }, isHandTimed);
   }
 
   return { getSeriesKey: memoize(getSeriesKey, getCacheKey), getRating };

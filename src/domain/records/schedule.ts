@@ -3,8 +3,6 @@ import sortBy from 'lodash/sortBy';
 import { countDaysUntil, type CalendarDate } from '../dates';
 import type { ScheduledCompetition } from './types';
 
-export { countDaysUntil };
-
 /** A competition is upcoming until its last day ends. Both lists start nearest to `today`. */
 export function partitionSchedule(
   competitions: ScheduledCompetition[],

@@ -76,9 +76,3 @@ export function findMainScheduledSession(
     ({ session }) => session.type === 'warmup',
   )[0];
 }
-
-/** @deprecated Use `findMainScheduledSession`. */
-export function findMainEntry<T extends ResolvedScheduledSession>(daySessions: T[]) {
-  const mainSession = findMainScheduledSession(daySessions);
-  return daySessions.find((daySession) => daySession === mainSession);
-}

@@ -3,7 +3,7 @@ import { RecordListScreen } from '../../components/records/RecordListScreen';
 import { NextCompetitionCard } from '../../components/records/schedule/NextCompetitionCard';
 import { ScheduleFormSheet } from '../../components/records/schedule/ScheduleFormSheet';
 import { ScheduleRow } from '../../components/records/schedule/ScheduleRow';
-import { useSchedule } from '../../components/records/useSchedule';
+import { useSchedule } from '../../components/records/schedule/useSchedule';
 
 export function ScheduleScreen() {
   const { t } = useTranslation();

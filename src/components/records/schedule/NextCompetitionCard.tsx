@@ -7,8 +7,8 @@ import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Stack } from '../../common/Layout';
 import { Text } from '../../common/Text';
-import { formatCountdown } from '../formatCountdown';
 import { Headline } from '../Headline';
+import { formatCountdown } from './formatCountdown';
 
 type NextCompetitionCardProps = { competition: ScheduledCompetition; today: CalendarDate };
 

@@ -13,7 +13,7 @@ import { Fill, Row } from '../../common/Layout';
 import { ListRow } from '../../common/ListRow';
 import { RowIconButton } from '../../common/RowIconButton';
 import { Text } from '../../common/Text';
-import { formatCountdown } from '../formatCountdown';
+import { formatCountdown } from './formatCountdown';
 import { ScheduleFormSheet } from './ScheduleFormSheet';
 
 const DateBadge = styled(Badge)`

@@ -10,11 +10,11 @@ import type { ColorName } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/IconButton';
 import { Fill, Row } from '../../common/Layout';
+import { NumberBadge } from '../../common/NumberBadge';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { MarkInputText } from '../../marks/MarkInputText';
 import { formatDistance } from '../formatSession';
-import { NumberBadge } from '../NumberBadge';
 
 export const SPLIT_ROW_HEIGHT = 56;
 

@@ -1,11 +1,11 @@
 import some from 'lodash/some';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Discipline } from '../../domain/events/types';
-import { useCollectionSelector } from '../../hooks/useCollection';
-import { useOpenSheet } from '../../hooks/useSheet';
-import { IconButton } from '../common/IconButton';
-import { DisciplineNotesSheet } from './notes/DisciplineNotesSheet';
+import type { Discipline } from '../../../domain/events/types';
+import { useCollectionSelector } from '../../../hooks/useCollection';
+import { useOpenSheet } from '../../../hooks/useSheet';
+import { IconButton } from '../../common/IconButton';
+import { DisciplineNotesSheet } from './DisciplineNotesSheet';
 
 type DisciplineNotesButtonProps = { discipline: Discipline; name: string };
 

@@ -1,12 +1,12 @@
-import { extractSetResults } from '../../data/records/fromSets';
-import { mergeSetResults, type Records } from '../../domain/records/mergeSetResults';
-import type { ResultSet } from '../../domain/scorecard/types';
-import { useCollectionStore } from '../../hooks/useCollection';
-import { useProfile } from '../../hooks/useProfile';
-import { useServices } from '../../hooks/useServices';
-import { useOpenSheet } from '../../hooks/useSheet';
-import { MergeReportSheet } from './history/MergeReportSheet';
-import { useComparator } from './performances/useComparator';
+import { extractSetResults } from '../../../data/records/fromSets';
+import { mergeSetResults, type Records } from '../../../domain/records/mergeSetResults';
+import type { ResultSet } from '../../../domain/scorecard/types';
+import { useCollectionStore } from '../../../hooks/useCollection';
+import { useProfile } from '../../../hooks/useProfile';
+import { useServices } from '../../../hooks/useServices';
+import { useOpenSheet } from '../../../hooks/useSheet';
+import { useComparator } from '../performances/useComparator';
+import { MergeReportSheet } from './MergeReportSheet';
 
 /** Returns a function that copies a set into the history and bests, and reports what changed. */
 export function useAddSetToRecords() {

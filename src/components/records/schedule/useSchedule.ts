@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { getEvent } from '../../data/events';
-import { partitionSchedule } from '../../domain/records/schedule';
-import { useCollection } from '../../hooks/useCollection';
-import { useToday } from '../../hooks/useToday';
+import { getEvent } from '../../../data/events';
+import { partitionSchedule } from '../../../domain/records/schedule';
+import { useCollection } from '../../../hooks/useCollection';
+import { useToday } from '../../../hooks/useToday';
 
 function getEventDayCount(eventId: string): number {
   return getEvent(eventId).rowCountsByDay.length;

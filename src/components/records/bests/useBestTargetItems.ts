@@ -1,17 +1,17 @@
 import keyBy from 'lodash/keyBy';
 import { useTranslation } from 'react-i18next';
-import { getScorecardAgeGroup } from '../../data/records/fromSets';
-import { matchBestsToRows } from '../../data/records/scoring';
-import { scoreScorecard } from '../../data/scorecards';
-import { getYear } from '../../domain/dates';
-import type { CombinedEvent } from '../../domain/events/types';
-import { filterBests, findLatestSeason } from '../../domain/records/bests';
-import { BEST_TYPES } from '../../domain/records/types';
-import { useCollection } from '../../hooks/useCollection';
-import { useDraft } from '../../hooks/useDraft';
-import { joinDetails } from '../../i18n/formatText';
-import type { MenuItem } from '../sheets/MenuSheet';
-import { useCopyToTargets } from '../targets/useCopyToTargets';
+import { getScorecardAgeGroup } from '../../../data/records/fromSets';
+import { matchBestsToRows } from '../../../data/records/scoring';
+import { scoreScorecard } from '../../../data/scorecards';
+import { getYear } from '../../../domain/dates';
+import type { CombinedEvent } from '../../../domain/events/types';
+import { filterBests, findLatestSeason } from '../../../domain/records/bests';
+import { BEST_TYPES } from '../../../domain/records/types';
+import { useCollection } from '../../../hooks/useCollection';
+import { useDraft } from '../../../hooks/useDraft';
+import { joinDetails } from '../../../i18n/formatText';
+import type { MenuItem } from '../../sheets/MenuSheet';
+import { useCopyToTargets } from '../../targets/useCopyToTargets';
 
 /** Returns a menu item for each type of best that has a mark with the draft's equipment. */
 export function useBestTargetItems(event: CombinedEvent): MenuItem[] {

@@ -1,4 +1,4 @@
-import { t } from '../../i18n';
+import { t } from '../../../i18n';
 
 /** `dayCount` is the days until an upcoming competition starts; negative while it is under way. */
 export function formatCountdown(dayCount: number): string {

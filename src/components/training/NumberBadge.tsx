@@ -1,1 +1,0 @@
-export { NumberBadge } from '../common/NumberBadge';
