@@ -88,7 +88,7 @@ export const formulaSchema = v.variant('model', [
     minPoints: v.optional(count),
     maxPoints: v.optional(count),
   }),
-  createModelSchema('lookup', { thresholds: v.array(v.strictTuple([positiveNumber, count])) }),
+  createModelSchema('lookup', { marks: v.array(count), points: v.array(count) }),
 ]);
 
 export const editionSchema = v.strictObject({

@@ -20,11 +20,15 @@ function getBetterStep(kind) {
 }
 
 test('every lookup table is ordered from the worst mark and the fewest points', () => {
-  const failingFormulaIds = findFailingFormulaIds(({ thresholds = [] }, kind) =>
-    thresholds.slice(1).every(([mark, points], index) => {
-      const [previousMark, previousPoints] = thresholds[index];
-      return (mark - previousMark) * getBetterStep(kind) >= 0 && points >= previousPoints;
-    }),
+  const failingFormulaIds = findFailingFormulaIds(
+    ({ marks = [], points = [] }, kind) =>
+      marks.length === points.length &&
+      marks
+        .slice(1)
+        .every(
+          (mark, index) =>
+            (mark - marks[index]) * getBetterStep(kind) >= 0 && points[index + 1] >= points[index],
+        ),
   );
 
   expect(failingFormulaIds).toEqual([]);

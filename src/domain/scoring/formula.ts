@@ -3,7 +3,7 @@ import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import type { DisciplineKind } from '../events/types';
 import type { Mark } from '../marks/types';
 
-/** Marks in formula data are seconds or metres, as published. */
+/** A segment's marks are seconds or metres, as published. */
 type Segment = {
   maxMark: number | null;
   referenceMark: number;
@@ -11,8 +11,8 @@ type Segment = {
   slope: number;
 };
 
-/** A formula lists its thresholds worst first. */
-type Threshold = [mark: number, points: number];
+/** Parallel arrays, worst first, in hundredths: pairs would compile to far more bytecode. */
+type LookupModel = { model: 'lookup'; marks: Mark[]; points: number[] };
 
 type Constants = { A: number; B: number; C: number };
 type PowerModel = Constants & { model: 'power'; unit: 's' | 'm' | 'cm'; bonus?: number };
@@ -22,7 +22,7 @@ export type Formula = { id: string; markFactor?: number; handTimingOffset?: numb
   | (Constants & { model: 'reciprocal' })
   | (Constants & { model: 'square-root'; segments?: Segment[] })
   | { model: 'linear'; segments: Segment[]; minPoints?: number; maxPoints?: number }
-  | { model: 'lookup'; thresholds: Threshold[] }
+  | LookupModel
 );
 
 /** Keeps a value that is an integer in exact arithmetic from flooring to the integer below. */
@@ -56,11 +56,8 @@ function evaluateModel(formula: Formula, mark: Mark, isTrack: boolean): number {
       return clamp(evaluateSegments(segments, x) ?? 0, minPoints, maxPoints);
     }
     case 'lookup': {
-      const { thresholds } = formula;
-      const reachedCount = sortedLastIndexBy<Threshold>(thresholds, [x, 0], ([limit]) =>
-        isTrack ? -limit : limit,
-      );
-      return thresholds[reachedCount - 1]?.[1] ?? 0;
+      const reachedCount = sortedLastIndexBy(formula.marks, mark, (m) => (isTrack ? -m : m));
+      return formula.points[reachedCount - 1] ?? 0;
     }
   }
 }
