@@ -17,6 +17,7 @@ export function createPreviewServices(): Services {
     locale: { getRegionCode: () => navigator.language.match(/-([A-Z]{2})\b/)?.[1] ?? null },
     sharing: browserSharing,
     datePicker: { presentation: 'view', PickerView: BrowserDatePicker },
+    setNativeTheme: noop,
     createId: randomUUID,
     getRandomNumber: () => Math.random(),
   };

@@ -1,8 +1,9 @@
 import type { CalendarDate } from '../domain/dates';
 import type { CombinedEvent } from '../domain/events/types';
 import type { Profile } from '../domain/profile';
+import { createDraft, hasEntries } from '../domain/scorecard/editScorecard';
 import { summarizeScorecard, type ScorecardSummary } from '../domain/scorecard/summarizeScorecard';
-import type { Scorecard } from '../domain/scorecard/types';
+import type { Draft, Scorecard } from '../domain/scorecard/types';
 import { findGradingAge, type AgeGrading } from '../domain/scoring/ageGrading';
 import { canGradeEvent } from './editions';
 import { getEvent } from './events';
@@ -25,18 +26,44 @@ export function findDefaultAgeGrading(
   return canGradeEvent(event, ageGrading) ? ageGrading : null;
 }
 
-/** Sets the date. An age that came from `dateOfBirth` is recalculated; a typed age is kept. */
+/**
+ * Replaces the age if it equals `previousAge`, the one that the date of birth gave; any other age
+ * was typed and is kept. Grading is turned off if `nextAge` cannot be graded.
+ */
+export function replaceProfileAge<T extends Scorecard>(
+  scorecard: T,
+  previousAge: number | null,
+  nextAge: number | null,
+): T {
+  const { ageGrading, eventId } = scorecard;
+  if (ageGrading?.age !== previousAge || nextAge === previousAge) return scorecard;
+
+  const nextGrading = nextAge === null ? null : { ...ageGrading, age: nextAge };
+  const canGrade = nextGrading && canGradeEvent(getEvent(eventId), nextGrading);
+  return { ...scorecard, ageGrading: canGrade ? nextGrading : null };
+}
+
+/** Sets the date, and recalculates an age that came from `dateOfBirth`. */
 export function setScorecardDate<T extends Scorecard>(
   scorecard: T,
   date: CalendarDate,
   dateOfBirth: CalendarDate | null,
 ): T {
-  const { ageGrading, eventId } = scorecard;
-  const age = findGradingAge(dateOfBirth, date);
-  const isAgeFromProfile = ageGrading?.age === findGradingAge(dateOfBirth, scorecard.date);
-  if (!isAgeFromProfile || age === null) return { ...scorecard, date };
+  const previousAge = findGradingAge(dateOfBirth, scorecard.date);
+  return replaceProfileAge({ ...scorecard, date }, previousAge, findGradingAge(dateOfBirth, date));
+}
 
-  const nextGrading = { ...ageGrading, age };
-  const canGrade = canGradeEvent(getEvent(eventId), nextGrading);
-  return { ...scorecard, date, ageGrading: canGrade ? nextGrading : ageGrading };
+/** A draft is dated `today` until it has a mark or is saved. */
+export function getCurrentDraft(
+  storedDraft: Draft | undefined,
+  event: CombinedEvent,
+  profile: Profile,
+  today: CalendarDate,
+): Draft {
+  if (!storedDraft) {
+    const ageGrading = findDefaultAgeGrading(event, profile, today);
+    return { ...createDraft(event.id, today), ageGrading };
+  }
+  const hasOwnDate = hasEntries(storedDraft) || storedDraft.resultSetId !== null;
+  return hasOwnDate ? storedDraft : setScorecardDate(storedDraft, today, profile.dateOfBirth);
 }

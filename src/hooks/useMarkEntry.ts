@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import {
   commitEntry,
   commitInput,
@@ -10,54 +11,65 @@ import {
   selectRow,
   typeCharacter,
   type EntryRow,
+  type EntryState,
   type EntryTransition,
 } from '../domain/marks/entryState';
 import type { MarkEntry } from '../domain/marks/types';
 import { useServices } from './useServices';
 
-type MarkEntryOptions = {
+export type EntryStore = StoreApi<EntryState>;
+
+export type MarkEntryOptions = {
   rows: EntryRow[];
   /** Defaults to the first blank row. */
-  initialIndex?: number | null;
+  initialIndex?: number;
   /** An undefined `entry` clears the row. */
   onCommit: (index: number, entry: MarkEntry | undefined) => void;
 };
 
 /**
- * Applies the keypad's entry rules to `rows`. Every returned function has a stable identity, and
- * returns false if invalid input keeps the row active.
+ * Applies the keypad's entry rules to `rows`. Typing does not re-render the caller: each row reads
+ * its input with `useRowInput`. Every returned function has a stable identity, and returns false
+ * if invalid input keeps the row active.
  */
 export function useMarkEntry({ rows, initialIndex, onCommit }: MarkEntryOptions) {
   const { haptics } = useServices();
-  const [state, setState] = useState(() =>
-    createEntryState(initialIndex === undefined ? findFirstBlankIndex(rows) : initialIndex),
+  const [entryStore] = useState(() =>
+    createStore(() => createEntryState(initialIndex ?? findFirstBlankIndex(rows))),
   );
+  const { getState } = entryStore;
 
-  function applyTransition({ state: nextState, commit }: EntryTransition): boolean {
-    setState(nextState);
+  function applyTransition({ state, commit }: EntryTransition): boolean {
+    entryStore.setState(state);
     if (commit) onCommit(commit.index, commit.entry);
-    if (nextState.input?.error) haptics.vibrate('error');
-    return !nextState.input?.error;
+    if (state.input?.error) haptics.vibrate('error');
+    return !state.input?.error;
   }
 
   return {
-    activeIndex: state.activeIndex,
-    input: state.input,
+    entryStore,
+    activeIndex: useStore(entryStore, (state) => state.activeIndex),
     typeCharacter: useLatestCallback((character: string) =>
-      applyTransition(typeCharacter(state, rows, character)),
+      applyTransition(typeCharacter(getState(), rows, character)),
     ),
-    pressEnter: useLatestCallback(() => applyTransition(pressEnter(state, rows))),
-    pressBackspace: useLatestCallback(() => applyTransition(pressBackspace(state, rows))),
+    pressEnter: useLatestCallback(() => applyTransition(pressEnter(getState(), rows))),
+    pressBackspace: useLatestCallback(() => applyTransition(pressBackspace(getState(), rows))),
     selectRow: useLatestCallback((index: number | null) =>
-      applyTransition(selectRow(state, rows, index)),
+      applyTransition(selectRow(getState(), rows, index)),
     ),
     commitEntry: useLatestCallback((entry: MarkEntry | undefined) =>
-      applyTransition(commitEntry(state, rows, entry)),
+      applyTransition(commitEntry(getState(), rows, entry)),
     ),
     commitInput: useLatestCallback(() =>
-      applyTransition(commitInput(state, rows, state.activeIndex)),
+      applyTransition(commitInput(getState(), rows, getState().activeIndex)),
     ),
   };
 }
 
-export type MarkEntryController = ReturnType<typeof useMarkEntry>;
+/** Subscribes the row at `index` to its part of the entry state. */
+export function useRowInput(entryStore: EntryStore, index: number) {
+  return {
+    isActive: useStore(entryStore, (state) => state.activeIndex === index),
+    input: useStore(entryStore, (state) => (state.activeIndex === index ? state.input : null)),
+  };
+}

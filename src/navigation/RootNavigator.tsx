@@ -30,7 +30,8 @@ function useNeedsOnboarding(): boolean {
 }
 
 const rootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // On iOS 26, a sliding tap on a key or timer would otherwise start the back gesture.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     NewUser: { if: useNeedsOnboarding, screens: { Onboarding: OnboardingScreen } },
     Main: {

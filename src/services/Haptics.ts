@@ -1,6 +1,6 @@
 import type { CueKind } from '../domain/timers/audioCues';
 
-export type HapticPattern = 'key' | 'success' | 'error' | 'impact' | CueKind;
+export type HapticPattern = 'key' | 'error' | 'impact' | CueKind;
 
 export type Haptics = {
   vibrate: (pattern: HapticPattern) => void;

@@ -1,3 +1,4 @@
+import type { Profile } from '../domain/profile';
 import type { Audio } from './Audio';
 import type { Clock } from './Clock';
 import type { DatePicker } from './DatePicker';
@@ -17,6 +18,8 @@ export type Services = {
   locale: Locale;
   sharing: Sharing;
   datePicker: DatePicker;
+  /** Applies the theme setting to system dialogs and sheets. */
+  setNativeTheme: (theme: Profile['theme']) => void;
   createId: () => string;
   /** Returns a number in [0, 1). */
   getRandomNumber: () => number;

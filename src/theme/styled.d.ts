@@ -5,5 +5,7 @@ declare module 'styled-components/native' {
   export interface DefaultTheme {
     scheme: Theme['scheme'];
     colors: Theme['colors'];
+    /** The system text size, where 1 is the default. */
+    fontScale: number;
   }
 }

@@ -15,6 +15,7 @@ export function createFakeServices() {
     locale: { getRegionCode: jest.fn(() => 'GB') },
     sharing: createFakeSharing(),
     datePicker: { presentation: 'dialog' as const, openDialog: jest.fn() },
+    setNativeTheme: jest.fn(),
     createId: () => uniqueId('id-'),
     getRandomNumber: jest.fn(() => 0.5),
   };

@@ -30,6 +30,7 @@ export function CalculatorMenuSheet({ event, onDraftReplace }: CalculatorMenuShe
   const { shareText } = useShare();
   const { draft, rowParameters, updateDraft } = useDraft(event);
   const resultSets = useResultSets(event.id);
+  const loadedSet = resultSets.find(({ id }) => id === draft.resultSetId);
 
   function setDraft(nextDraft: Draft) {
     // Commits pending input first, so that it cannot be written into `nextDraft`.
@@ -49,7 +50,8 @@ export function CalculatorMenuSheet({ event, onDraftReplace }: CalculatorMenuShe
         (hasEntries(draft) || hasTargets(draft)) && {
           testID: 'menu-save',
           icon: 'bookmark-outline',
-          title: t('calculator.sets.save'),
+          title: t(loadedSet ? 'calculator.sets.update' : 'calculator.sets.save'),
+          subtitle: loadedSet && t('calculator.sets.updateHint', { name: loadedSet.name }),
           onPress: () => openSheet(<SaveSetSheet event={event} />),
         },
         {

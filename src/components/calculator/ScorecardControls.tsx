@@ -1,44 +1,48 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getEventDisciplines } from '../../data/events';
 import type { CombinedEvent } from '../../domain/events/types';
-import { hasEntries, setSprintsHandTimed } from '../../domain/scorecard/editScorecard';
-import { useDraft } from '../../hooks/useDraft';
-import { useOpenSheet } from '../../hooks/useSheet';
-import { useToday } from '../../hooks/useToday';
+import { setSprintsHandTimed } from '../../domain/scorecard/editScorecard';
+import type { Draft } from '../../domain/scorecard/types';
+import type { UpdateDraft } from '../../hooks/useDraft';
+import { t } from '../../i18n';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { AgeGradingChip } from '../grading/AgeGradingChip';
-import { FillTargetsSheet } from '../targets/FillTargetsSheet';
-import { TargetTotalSheet } from '../targets/TargetTotalSheet';
+import { TargetChips } from '../targets/TargetChips';
 import { ENTRY_MODES, type EntryMode } from './useScorecardEntry';
 
-function ResultChips({ event }: { event: CombinedEvent }) {
-  const { t } = useTranslation();
-  const { draft, updateDraft } = useDraft(event);
-  const today = useToday();
-  const date = hasEntries(draft) ? draft.date : today;
-  const disciplines = getEventDisciplines(event);
+type ScorecardControlsProps = Pick<Draft, 'date' | 'ageGrading' | 'areSprintsHandTimed'> & {
+  event: CombinedEvent;
+  mode: EntryMode;
+  onModeChange: (mode: EntryMode) => void;
+  updateDraft: UpdateDraft;
+};
 
+function ResultChips({
+  event,
+  date,
+  ageGrading,
+  areSprintsHandTimed,
+  updateDraft,
+}: ScorecardControlsProps) {
+  const disciplines = getEventDisciplines(event);
   return (
     <>
       <AgeGradingChip
         event={event}
         date={date}
-        value={draft.ageGrading}
-        onChange={(ageGrading) => updateDraft(() => ({ ageGrading, date }))}
+        value={ageGrading}
+        onChange={(value) => updateDraft(() => ({ ageGrading: value }))}
       />
       {disciplines.some(({ group }) => group === 'sprints') && (
         <Chip
           testID="hand-time"
           role="switch"
           label={t('calculator.timing.chip')}
-          isSelected={draft.areSprintsHandTimed}
+          isSelected={areSprintsHandTimed}
           onPress={() =>
-            updateDraft((current) =>
-              setSprintsHandTimed(current, disciplines, !current.areSprintsHandTimed),
-            )
+            updateDraft((draft) => setSprintsHandTimed(draft, disciplines, !areSprintsHandTimed))
           }
         />
       )}
@@ -46,58 +50,8 @@ function ResultChips({ event }: { event: CombinedEvent }) {
   );
 }
 
-function TargetChips({ event }: { event: CombinedEvent }) {
-  const { t } = useTranslation();
-  const openSheet = useOpenSheet();
-  const { summary, updateDraft } = useDraft(event);
-  const { targetTotal } = summary;
-  const setTargetTotal = (value: number | null) => updateDraft(() => ({ targetTotal: value }));
-
-  return (
-    <>
-      <Chip
-        testID="target-total"
-        role="button"
-        label={
-          targetTotal === null
-            ? t('calculator.targets.total')
-            : t('calculator.targets.chip', { targetTotal })
-        }
-        isSelected={targetTotal !== null}
-        onPress={() =>
-          openSheet(
-            <TargetTotalSheet
-              event={event}
-              hint={t('calculator.targets.totalHint')}
-              onSubmit={setTargetTotal}
-              onClear={() => setTargetTotal(null)}
-            />,
-          )
-        }
-      />
-      <Chip
-        testID="fill-targets"
-        role="button"
-        label={t('calculator.targets.fill')}
-        isSelected={false}
-        onPress={() => openSheet(<FillTargetsSheet event={event} />)}
-      />
-    </>
-  );
-}
-
-type ScorecardControlsProps = {
-  event: CombinedEvent;
-  mode: EntryMode;
-  onModeChange: (mode: EntryMode) => void;
-};
-
-export const ScorecardControls = memo(function ScorecardControls({
-  event,
-  mode,
-  onModeChange,
-}: ScorecardControlsProps) {
-  const { t } = useTranslation();
+export const ScorecardControls = memo(function ScorecardControls(props: ScorecardControlsProps) {
+  const { event, mode, onModeChange } = props;
   return (
     <ChipRow>
       <SegmentedControl
@@ -111,7 +65,7 @@ export const ScorecardControls = memo(function ScorecardControls({
         value={mode}
         onChange={onModeChange}
       />
-      {mode === 'results' ? <ResultChips event={event} /> : <TargetChips event={event} />}
+      {mode === 'results' ? <ResultChips {...props} /> : <TargetChips event={event} />}
     </ChipRow>
   );
 });

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import type { MarkInput } from '../../domain/marks/entryState';
 import { formatDelta } from '../../domain/marks/formatMark';
 import { isMeasured } from '../../domain/marks/types';
 import type { ScoredRow } from '../../domain/scorecard/summarizeScorecard';
+import type { EntryStore } from '../../hooks/useMarkEntry';
 import { useProfile } from '../../hooks/useProfile';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { BLANK_TEXT, joinDetails } from '../../i18n/formatText';
@@ -44,8 +44,7 @@ type ScorecardRowProps = ScoredRow & {
   mode: EntryMode;
   hasTargetColumn: boolean;
   isHandTimed: boolean;
-  isActive: boolean;
-  input: MarkInput | null;
+  entryStore: EntryStore;
   onSelect: (index: number) => void;
 };
 
@@ -53,7 +52,7 @@ type ScorecardRowProps = ScoredRow & {
 export const ScorecardRow = memo(function ScorecardRow(props: ScorecardRowProps) {
   const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
-  const { parameters, target, targetPoints, input } = props;
+  const { parameters, target, targetPoints } = props;
   const name = formatRowName(parameters);
 
   const targetEntry = target === undefined ? undefined : { mark: target };
@@ -69,15 +68,15 @@ export const ScorecardRow = memo(function ScorecardRow(props: ScorecardRowProps)
       detail={joinDetails(
         highlight && t(`calculator.${highlight}`),
         entry && points === null && t('calculator.row.afterWithdrawal'),
-        describeRow(!input && isMeasured(entry) ? entry : undefined, parameters, units),
+        describeRow(isMeasured(entry) ? entry : undefined, parameters, units),
       )}
       tone={highlight ? HIGHLIGHT_TONES[highlight] : 'plain'}
       parameters={parameters}
       entry={entry}
       points={points}
       isHandTimed={isHandTimed}
-      isActive={props.isActive}
-      input={input}
+      entryStore={props.entryStore}
+      index={props.index}
       accessory={<DisciplineNotesButton discipline={parameters.discipline} name={name} />}
       trailing={props.hasTargetColumn && <TargetCell points={points} targetPoints={targetPoints} />}
       onPress={() => props.onSelect(props.index)}

@@ -1,7 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 import styled from 'styled-components/native';
 import { splitIntoDays } from '../../domain/events/splitIntoDays';
 import type { CombinedEvent } from '../../domain/events/types';
@@ -11,13 +10,9 @@ import { spacing } from '../../theme/tokens';
 import { Fill, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { POINTS_COLUMN_WIDTH } from '../marks/MarkRow';
-import { useScrollToActiveRow } from '../marks/useScrollToActiveRow';
+import { MarkRowList } from '../marks/MarkRowList';
 import { ScorecardRow, TARGET_COLUMN_WIDTH } from './ScorecardRow';
 import type { ScorecardEntry } from './useScorecardEntry';
-
-const Content = styled.View`
-  padding-bottom: ${spacing.sm}px;
-`;
 
 const HeaderRow = styled(Row)`
   padding: ${spacing.sm}px ${spacing.lg}px ${spacing.xs}px;
@@ -51,8 +46,8 @@ type ScorecardTableProps = { event: CombinedEvent; scorecardEntry: ScorecardEntr
 
 export function ScorecardTable({ event, scorecardEntry }: ScorecardTableProps) {
   const { t } = useTranslation();
-  const { draft, summary, mode, markEntry, selectRow } = scorecardEntry;
-  const { scrollViewProps, contentRef, activeRowRef } = useScrollToActiveRow(markEntry.activeIndex);
+  const { draft, summary, mode, keypadEntry } = scorecardEntry;
+
   const hasTargetColumn = mode === 'results' && summary.rows.some((row) => row.target);
 
   const days = splitIntoDays(event, summary.rows).map(({ dayNumber, firstIndex, rows }) => {
@@ -68,32 +63,24 @@ export function ScorecardTable({ event, scorecardEntry }: ScorecardTableProps) {
   });
 
   return (
-    <ScrollView {...scrollViewProps}>
-      <Content ref={contentRef} collapsable={false}>
-        {days.map(({ firstIndex, rows, title }) => (
-          <Fragment key={firstIndex}>
-            <DayHeader title={title} hasTargetColumn={hasTargetColumn} />
-            {rows.map((row, offset) => {
-              const index = firstIndex + offset;
-              const isActive = index === markEntry.activeIndex;
-              return (
-                <View key={index} ref={isActive ? activeRowRef : null} collapsable={false}>
-                  <ScorecardRow
-                    {...row}
-                    index={index}
-                    mode={mode}
-                    hasTargetColumn={hasTargetColumn}
-                    isHandTimed={isRowHandTimed(draft, row.parameters.discipline)}
-                    isActive={isActive}
-                    input={isActive ? markEntry.input : null}
-                    onSelect={selectRow}
-                  />
-                </View>
-              );
-            })}
-          </Fragment>
-        ))}
-      </Content>
-    </ScrollView>
+    <MarkRowList>
+      {days.map(({ firstIndex, rows, title }) => (
+        <Fragment key={firstIndex}>
+          <DayHeader title={title} hasTargetColumn={hasTargetColumn} />
+          {rows.map((row, offset) => (
+            <ScorecardRow
+              key={offset}
+              {...row}
+              index={firstIndex + offset}
+              mode={mode}
+              hasTargetColumn={hasTargetColumn}
+              isHandTimed={isRowHandTimed(draft, row.parameters.discipline)}
+              entryStore={keypadEntry.entryStore}
+              onSelect={keypadEntry.selectRow}
+            />
+          ))}
+        </Fragment>
+      ))}
+    </MarkRowList>
   );
 }

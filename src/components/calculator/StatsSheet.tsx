@@ -1,6 +1,5 @@
 import round from 'lodash/round';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 import type { CombinedEvent } from '../../domain/events/types';
 import { calculateStats } from '../../domain/scorecard/calculateStats';
 import type { ScoredRow } from '../../domain/scorecard/summarizeScorecard';
@@ -10,15 +9,12 @@ import { formatRowName } from '../../i18n/formatEquipment';
 import { ShareBar } from '../charts/ShareBar';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
+import { EqualColumns } from '../common/EqualColumns';
 import { Row, Stack } from '../common/Layout';
 import { Section } from '../common/Section';
 import { StatRow } from '../common/StatRow';
 import { Text } from '../common/Text';
 import { Sheet } from '../sheets/Sheet';
-
-const HalfCard = styled(Card)`
-  flex: 1;
-`;
 
 type ExtremeCardProps = {
   label: string;
@@ -32,7 +28,7 @@ function ExtremeCard({ label, tone, points, rows }: ExtremeCardProps) {
     .filter((row) => row.points === points)
     .map((row) => formatRowName(row.parameters));
   return (
-    <HalfCard testID={`stats-${tone}`} $tone={tone} accessible>
+    <Card testID={`stats-${tone}`} $tone={tone} accessible>
       <Text variant="label" color={tone}>
         {label}
       </Text>
@@ -42,7 +38,7 @@ function ExtremeCard({ label, tone, points, rows }: ExtremeCardProps) {
       <Text variant="caption" color="muted">
         {names.join(', ')}
       </Text>
-    </HalfCard>
+    </Card>
   );
 }
 
@@ -76,7 +72,7 @@ export function StatsSheet({ event }: { event: CombinedEvent }) {
             testID: `stats-${name}`,
           }))}
         />
-        <Row $gap="md" $align="stretch">
+        <EqualColumns>
           <ExtremeCard
             label={t('calculator.highest')}
             tone="positive"
@@ -89,7 +85,7 @@ export function StatsSheet({ event }: { event: CombinedEvent }) {
             points={stats.minimum}
             rows={rows}
           />
-        </Row>
+        </EqualColumns>
         <Section title={t('calculator.stats.share')}>
           <Stack $gap="md">
             {stats.groupShares.map(({ group, points, share }) => (

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import type { CombinedEvent } from '../../domain/events/types';
 import { formatDelta } from '../../domain/marks/formatMark';
 import type { ScorecardSummary } from '../../domain/scorecard/summarizeScorecard';
+import { useAnnounceChange } from '../../hooks/useAnnounceChange';
 import { joinDetails } from '../../i18n/formatText';
 import { spacing } from '../../theme/tokens';
 import { Row, Stack } from '../common/Layout';
@@ -43,6 +44,7 @@ export const TotalSummary = memo(function TotalSummary({
   const { t } = useTranslation();
   const { rows, total, doneCount, isWithdrawn, targetTotal, projectedTotal, untargetedCount } =
     summary;
+  useAnnounceChange(t('calculator.share.total', { total }));
   const hasProjection = summary.remainingRows.length > 0 && rows.some((row) => row.target);
   const progress = isWithdrawn
     ? 'DNF'
@@ -53,7 +55,7 @@ export const TotalSummary = memo(function TotalSummary({
   return (
     <Stack $gap="xs">
       <WrappingRow $align="flex-end" $justify="space-between">
-        <Stack accessible aria-live="polite">
+        <Stack accessible>
           {!isCompact && (
             <Text variant="label">{joinDetails(t('calculator.total'), progress)}</Text>
           )}
@@ -92,7 +94,7 @@ export const TotalSummary = memo(function TotalSummary({
         </Row>
       </WrappingRow>
       <ProgressBar rows={rows} />
-      {hasProjection && untargetedCount > 0 && (
+      {(hasProjection || targetTotal !== null) && untargetedCount > 0 && (
         <Text variant="micro" color="muted" align="right">
           {t('calculator.untargeted', { count: untargetedCount })}
         </Text>

@@ -12,7 +12,7 @@ test('renders its children again after a render error is reset', () => {
     return <Text>Content</Text>;
   }
   render(
-    <ThemeProvider theme={themes.dark}>
+    <ThemeProvider theme={{ ...themes.dark, fontScale: 1 }}>
       <ErrorBoundary onReset={() => (shouldThrow = false)}>
         <Child />
       </ErrorBoundary>

@@ -1,5 +1,6 @@
-import type { TextProps as NativeTextProps } from 'react-native';
-import styled from 'styled-components/native';
+import memoize from 'lodash/memoize';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../theme/colors';
 import { fonts, textStyles, type FontWeight, type TextVariant } from '../../theme/tokens';
 
@@ -15,42 +16,48 @@ export type TextProps = NativeTextProps & {
   isNumeric?: boolean;
 };
 
-const StyledText = styled.Text<{
-  $variant: TextVariant;
-  $color: ColorName;
-  $weight: FontWeight;
-  $align: Alignment;
-  $isNumeric: boolean;
-}>`
-  ${({ theme, $variant, $color, $weight, $align, $isNumeric }) => `
-    color: ${theme.colors[$color]};
-    font-family: ${fonts[$weight]};
-    font-size: ${textStyles[$variant].size}px;
-    line-height: ${textStyles[$variant].lineHeight}px;
-    letter-spacing: ${textStyles[$variant].letterSpacing}px;
-    ${$align === 'auto' ? '' : `text-align: ${$align};`}
-    ${$variant === 'label' ? 'text-transform: uppercase;' : ''}
-    ${$isNumeric ? 'font-variant: tabular-nums;' : ''}
-  `}
-`;
+function createStyle(
+  variant: TextVariant,
+  scale: number,
+  color: string,
+  weight: FontWeight,
+  textAlign: Alignment | undefined,
+  isNumeric: boolean,
+) {
+  const { size, lineHeight, letterSpacing } = textStyles[variant];
+  return StyleSheet.create({
+    text: {
+      color,
+      textAlign,
+      fontFamily: fonts[weight],
+      fontSize: size * scale,
+      lineHeight: lineHeight * scale,
+      letterSpacing: letterSpacing * scale,
+      textTransform: variant === 'label' ? 'uppercase' : undefined,
+      fontVariant: isNumeric ? ['tabular-nums'] : undefined,
+    },
+  }).text;
+}
+
+// Text is the most frequent component, so it caches its styles instead of using a styled wrapper.
+const getStyle = memoize(createStyle, (...styleArguments) => styleArguments.join());
 
 export function Text({
   variant = 'body',
   color = variant === 'label' ? 'muted' : 'text',
   weight = textStyles[variant].weight,
-  align = 'auto',
+  align,
   isNumeric = false,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
+  style,
   ...textProps
 }: TextProps) {
-  return (
-    <StyledText
-      $variant={variant}
-      $color={color}
-      $weight={weight}
-      $align={align}
-      $isNumeric={isNumeric}
-      maxFontSizeMultiplier={textStyles[variant].maxScale}
-      {...textProps}
-    />
-  );
+  const { colors, fontScale } = useTheme();
+  // Android's own scaling caps the font size but not the line height, so it is replaced here.
+  const maxScale = maxFontSizeMultiplier ?? textStyles[variant].maxScale;
+  const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
+  const textStyle = getStyle(variant, scale, colors[color], weight, align, isNumeric);
+
+  return <NativeText {...textProps} allowFontScaling={false} style={[textStyle, style]} />;
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import styled, { ThemeProvider } from 'styled-components/native';
+import styled, { ThemeProvider, useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useStores';
 import { getColor, themes } from '../../theme/colors';
@@ -26,6 +26,7 @@ const Container = styled(Row)`
 /** Displays the current toast, dark in both themes. The topmost screen or sheet renders it. */
 export function ToastView() {
   const { t } = useTranslation();
+  const theme = useTheme();
   const toastStore = useStores().toast;
   const { hideToast } = toastStore;
   const { toast } = useStore(toastStore);
@@ -45,7 +46,7 @@ export function ToastView() {
   }
 
   return (
-    <ThemeProvider theme={themes.dark}>
+    <ThemeProvider theme={{ ...theme, ...themes.dark }}>
       <Container testID="toast" $gap="sm">
         <Icon
           name={toast.isError ? 'alert-circle' : 'checkmark-circle'}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import type { Identified } from '../../domain/lists';
@@ -32,6 +32,23 @@ const SectionGap = styled.View`
   height: ${spacing.lg}px;
 `;
 
+type CellProps<T> = Pick<VirtualListProps<T>, 'renderRow'> & {
+  item: T;
+  index: number;
+  section: ListSection<T>;
+};
+
+function Cell<T>({ item, index, section, renderRow }: CellProps<T>) {
+  return (
+    <ListCardItem index={index} itemCount={section.data.length}>
+      {renderRow(item, section)}
+    </ListCardItem>
+  );
+}
+
+// SectionList calls `renderItem` for every mounted row whenever it adds a batch.
+const MemoizedCell = memo(Cell) as typeof Cell;
+
 /** The scrolling content of a `Screen` or `Sheet` whose `isScrollable` is false. */
 export function VirtualList<T extends Identified>({
   sections,
@@ -47,9 +64,7 @@ export function VirtualList<T extends Identified>({
       sections={sections.filter((section) => section.data.length > 0)}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index, section }) => (
-        <ListCardItem index={index} itemCount={section.data.length}>
-          {renderRow(item, section)}
-        </ListCardItem>
+        <MemoizedCell item={item} index={index} section={section} renderRow={renderRow} />
       )}
       renderSectionHeader={({ section }) =>
         section.title ? (

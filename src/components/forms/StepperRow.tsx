@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { useAnnounceChange } from '../../hooks/useAnnounceChange';
 import { getColor } from '../../theme/colors';
 import { radii } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
@@ -40,6 +41,7 @@ export function StepperRow({
   testID,
 }: StepperRowProps) {
   const { t } = useTranslation();
+  useAnnounceChange(formatValue(value));
   return (
     <ListRow
       title={title}
@@ -53,7 +55,7 @@ export function StepperRow({
             disabled={value <= min}
             onPress={() => onChange(Math.max(min, value - step))}
           />
-          <Value testID={testID} variant="heading" align="center" isNumeric aria-live="polite">
+          <Value testID={testID} variant="heading" align="center" isNumeric>
             {formatValue(value)}
           </Value>
           <IconButton

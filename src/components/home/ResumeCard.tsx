@@ -26,7 +26,7 @@ function describeNextStep(draft: Draft, summary: ScorecardSummary): string {
   const [nextRow] = summary.remainingRows;
   if (!nextRow) return translate('home.review');
 
-  const requirement = findRequirement(draft, summary);
+  const requirement = findRequirement(draft, summary, getEvent(draft.eventId).sex);
   const { kind } = nextRow.parameters.discipline;
   return joinDetails(
     translate('home.next', { discipline: formatRowName(nextRow.parameters) }),

@@ -53,7 +53,7 @@ export function ImperialSheet({
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const [input, setInput] = useState(() => createImperialInput(discipline, initialEntry));
-  const entry = parseImperialInput(input, initialEntry);
+  const entry = parseImperialInput(input, discipline, initialEntry);
   const rangeWarning = entry && formatRangeWarning(entry.mark, discipline);
   const otherField = input.activeField === 'feet' ? 'inches' : 'feet';
 

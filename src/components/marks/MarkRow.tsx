@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { previewEntry, type MarkInput } from '../../domain/marks/entryState';
+import { previewEntry } from '../../domain/marks/entryState';
 import { formatEntry } from '../../domain/marks/formatMark';
 import { isMeasured, type MarkEntry } from '../../domain/marks/types';
 import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
+import { useRowInput, type EntryStore } from '../../hooks/useMarkEntry';
 import { formatRangeWarning } from '../../i18n/formatRangeWarning';
 import { BLANK_TEXT, joinDetails } from '../../i18n/formatText';
 import type { ColorName } from '../../theme/colors';
@@ -13,6 +14,7 @@ import { Fill, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { MarkInputText } from './MarkInputText';
+import { useActiveRowRef } from './MarkRowList';
 
 export const POINTS_COLUMN_WIDTH = 48;
 
@@ -31,10 +33,10 @@ type MarkRowProps = {
   parameters: ScoringParameters;
   entry: MarkEntry | undefined;
   points: number | null;
-  /** The timing that `input` is previewed with. */
+  /** The timing that typed input is previewed with. */
   isHandTimed: boolean;
-  isActive: boolean;
-  input: MarkInput | null;
+  entryStore: EntryStore;
+  index: number;
   leading?: ReactNode;
   /** A column after the points. */
   trailing?: ReactNode;
@@ -64,7 +66,7 @@ const Points = styled(Text)`
   min-width: ${POINTS_COLUMN_WIDTH}px;
 `;
 
-/** A row that the keypad fills. It previews the points of `input` and shows errors and warnings. */
+/** A row that the keypad fills. It previews the points of its input and shows errors and warnings. */
 export function MarkRow({
   id,
   title,
@@ -74,14 +76,16 @@ export function MarkRow({
   entry,
   points,
   isHandTimed,
-  isActive,
-  input,
+  entryStore,
+  index,
   leading,
   trailing,
   accessory,
   onPress,
 }: MarkRowProps) {
   const { t } = useTranslation();
+  const { isActive, input } = useRowInput(entryStore, index);
+  const rowRef = useActiveRowRef(isActive);
   const { discipline } = parameters;
   const preview = input && previewEntry(input, discipline);
   const previewPoints = preview ? scoreMark(preview.mark, parameters, isHandTimed) : null;
@@ -90,7 +94,8 @@ export function MarkRow({
 
   function getMessage(): { text: string; color: ColorName } {
     if (input?.error) return { text: t(`marks.errors.${input.error}`), color: 'negative' };
-    const warning = !input && isMeasured(entry) && formatRangeWarning(entry.mark, discipline);
+    if (input && entry) return { text: '', color: 'muted' };
+    const warning = isMeasured(entry) && formatRangeWarning(entry.mark, discipline);
     if (warning) return { text: joinDetails(warning, detail), color: 'accentText' };
     return { text: detail, color: TONE_COLORS[tone].detail };
   }
@@ -99,6 +104,8 @@ export function MarkRow({
 
   return (
     <Container
+      ref={rowRef}
+      collapsable={false}
       $background={TONE_COLORS[tone].background}
       $border={isActive ? activeBorder : 'transparent'}
     >

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import type { Discipline } from '../../domain/events/types';
 import { previewEntry } from '../../domain/marks/entryState';
 import { formatMark } from '../../domain/marks/formatMark';
 import { isMeasured, type MeasuredEntry } from '../../domain/marks/types';
 import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
-import { useMarkEntry } from '../../hooks/useMarkEntry';
+import { useMarkEntry, useRowInput } from '../../hooks/useMarkEntry';
 import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
 import { formatRangeWarning } from '../../i18n/formatRangeWarning';
-import { Card } from '../common/Card';
-import { Text } from '../common/Text';
+import { InputReadout } from '../keypad/InputReadout';
 import { MarkKeypad } from '../keypad/MarkKeypad';
 import { Sheet } from '../sheets/Sheet';
 import { ImperialSheet } from './ImperialSheet';
@@ -25,7 +25,7 @@ type MarkSheetProps = {
   onSubmit: (entry: MeasuredEntry) => void;
 };
 
-/** Asks for one mark with the calculator's entry rules: complete input submits itself. */
+/** Asks for one mark with the calculator's entry rules. */
 export function MarkSheet({
   title,
   discipline,
@@ -47,17 +47,29 @@ export function MarkSheet({
   const markEntry = useMarkEntry({
     rows: [{ discipline, entry }],
     initialIndex: 0,
-    onCommit: (_index, committedEntry) => {
-      const measuredEntry = isMeasured(committedEntry) ? committedEntry : undefined;
-      setEntry(measuredEntry);
-      if (measuredEntry) submitEntry(measuredEntry);
-    },
+    onCommit: (_index, committed) => setEntry(isMeasured(committed) ? committed : undefined),
   });
-  const { input } = markEntry;
+  const { input, isActive } = useRowInput(markEntry.entryStore, 0);
   const preview = input ? previewEntry(input, discipline) : entry;
 
-  function getMessage(): string {
-    if (input?.error) return t(`marks.errors.${input.error}`);
+  /** Complete input deactivates the only row, so the next character starts a new mark. */
+  const typeCharacter = useLatestCallback((character: string) => {
+    if (!isActive) markEntry.selectRow(0);
+    markEntry.typeCharacter(character);
+  });
+
+  function clearInput() {
+    markEntry.selectRow(0);
+    markEntry.commitEntry(undefined);
+  }
+
+  function submitInput() {
+    if (!markEntry.commitInput()) return;
+    closeSheet();
+    if (preview) onSubmit(preview);
+  }
+
+  function getHint(): string {
     if (!preview) return t('marks.digitsHint');
     const points = parameters && scoreMark(preview.mark, parameters, isHandTimed);
     return (
@@ -83,20 +95,21 @@ export function MarkSheet({
       keypad={
         <MarkKeypad
           isTrack={discipline.kind === 'track'}
-          onCharacter={markEntry.typeCharacter}
+          onCharacter={typeCharacter}
           onBackspace={markEntry.pressBackspace}
-          onEnter={() => markEntry.pressEnter() && closeSheet()}
+          onEnter={submitInput}
           enterText={t('common.use')}
           onImperialPress={openImperialSheet}
           sideKeyKind="clear"
-          onSideKeyPress={() => markEntry.commitEntry(undefined)}
+          onSideKeyPress={clearInput}
         />
       }
     >
-      <Card $tone={input?.error ? 'negative' : 'accent'} accessible aria-live="polite">
-        <Text variant="label" align="center">
-          {t(discipline.kind === 'track' ? 'marks.time' : 'marks.distance')}
-        </Text>
+      <InputReadout
+        label={t(discipline.kind === 'track' ? 'marks.time' : 'marks.distance')}
+        hint={getHint()}
+        error={input?.error ? t(`marks.errors.${input.error}`) : null}
+      >
         <MarkInputText
           testID="mark-input"
           variant="hero"
@@ -104,15 +117,7 @@ export function MarkSheet({
           discipline={discipline}
           text={input?.text ?? (entry ? formatMark(entry.mark, discipline.kind) : '')}
         />
-      </Card>
-      <Text
-        variant="caption"
-        align="center"
-        color={input?.error ? 'negative' : 'muted'}
-        aria-live="polite"
-      >
-        {getMessage()}
-      </Text>
+      </InputReadout>
     </Sheet>
   );
 }

@@ -7,12 +7,14 @@ import { useUpdateProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
 import { DateField } from '../forms/DateField';
 import { SegmentedField } from '../forms/SegmentedField';
+import { useSetDateOfBirth } from './useSetDateOfBirth';
 
 /** The profile fields that onboarding asks for. */
 export function AthleteFields() {
   const { t } = useTranslation();
   const { sex, units, dateOfBirth } = useCollection('profile');
   const updateProfile = useUpdateProfile();
+  const setDateOfBirth = useSetDateOfBirth();
   const today = useToday();
 
   return (
@@ -38,7 +40,7 @@ export function AthleteFields() {
         isYearFirst
         maximumDate={today}
         value={dateOfBirth}
-        onChange={(value) => updateProfile({ dateOfBirth: value })}
+        onChange={setDateOfBirth}
         onClear={() => updateProfile({ dateOfBirth: null })}
       />
     </>

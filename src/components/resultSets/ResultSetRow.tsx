@@ -1,21 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 import { scoreScorecard } from '../../data/scorecards';
 import type { ResultSet } from '../../domain/scorecard/types';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { formatDate, joinDetails } from '../../i18n/formatText';
-import { spacing } from '../../theme/tokens';
-import { IconButton } from '../common/IconButton';
 import { Fill, Row } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
+import { RowIconButton } from '../common/RowIconButton';
 import { Text } from '../common/Text';
 import { SetMenuSheet } from './SetMenuSheet';
 
 type ResultSetRowProps = { resultSet: ResultSet; isLoaded: boolean; onLoad: () => void };
-
-const MenuButton = styled(IconButton)`
-  margin-right: -${spacing.md}px;
-`;
 
 export function ResultSetRow({ resultSet, isLoaded, onLoad }: ResultSetRowProps) {
   const { t } = useTranslation();
@@ -48,7 +42,7 @@ export function ResultSetRow({ resultSet, isLoaded, onLoad }: ResultSetRowProps)
           onPress={onLoad}
         />
       </Fill>
-      <MenuButton
+      <RowIconButton
         icon="ellipsis-vertical"
         size={18}
         color="muted"

@@ -38,6 +38,9 @@ export function ResultSetsSheet({ event, onLoad }: ResultSetsSheetProps) {
   }
 
   function confirmLoad(resultSet: ResultSet) {
+    const loadAfterSave = (savedSet: ResultSet) =>
+      loadSet(savedSet.id === resultSet.id ? savedSet : resultSet);
+
     openSheet(
       <MenuSheet
         title={t('calculator.sets.unsaved.title')}
@@ -47,8 +50,7 @@ export function ResultSetsSheet({ event, onLoad }: ResultSetsSheetProps) {
             testID: 'load-save-first',
             icon: 'bookmark-outline',
             title: t('calculator.sets.unsaved.save'),
-            onPress: () =>
-              openSheet(<SaveSetSheet event={event} onSave={() => loadSet(resultSet)} />),
+            onPress: () => openSheet(<SaveSetSheet event={event} onSave={loadAfterSave} />),
           },
           {
             testID: 'load-discard',

@@ -15,7 +15,7 @@ import { SwitchRow } from '../forms/SwitchRow';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { SetFormSheet } from './SetFormSheet';
 
-type SaveSetSheetProps = { event: CombinedEvent; onSave?: () => void };
+type SaveSetSheetProps = { event: CombinedEvent; onSave?: (savedSet: ResultSet) => void };
 
 /** Saves the draft as a result set, or updates the set that it was loaded from. */
 export function SaveSetSheet({ event, onSave }: SaveSetSheetProps) {
@@ -34,15 +34,19 @@ export function SaveSetSheet({ event, onSave }: SaveSetSheetProps) {
   function saveSet(name: string, scorecard: Scorecard, overwrittenSet?: ResultSet): boolean {
     const updatedAt = clock.getWallTimeMs();
     const { id, createdAt } = updatedSet ?? { id: createId(), createdAt: updatedAt };
+    const savedSet = { ...scorecard, id, name, createdAt, updatedAt };
     const isSaved = store.update((sets) => {
       const keptSets = sets.filter((set) => set.id !== overwrittenSet?.id);
-      return upsertRecord(keptSets, { ...scorecard, id, name, createdAt, updatedAt });
+      return upsertRecord(keptSets, savedSet);
     });
     if (!isSaved) return false;
 
     updateDraft(() => ({ ...scorecard, resultSetId: id }));
-    showToast({ message: t('calculator.sets.saved', { name }) });
-    onSave?.();
+    showToast({
+      message: t('calculator.sets.saved', { name }),
+      onUndo: updatedSet && (() => store.update((sets) => upsertRecord(sets, updatedSet))),
+    });
+    onSave?.(savedSet);
     return true;
   }
 

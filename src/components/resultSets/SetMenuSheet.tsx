@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { getEvent } from '../../data/events';
+import { setScorecardDate } from '../../data/scorecards';
 import { removeRecord } from '../../domain/lists';
 import { isMeasured } from '../../domain/marks/types';
 import type { ResultSet, Scorecard } from '../../domain/scorecard/types';
 import { useCollectionStore } from '../../hooks/useCollection';
+import { useDraft } from '../../hooks/useDraft';
+import { useProfile } from '../../hooks/useProfile';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useServices } from '../../hooks/useServices';
 import { useShare } from '../../hooks/useShare';
@@ -22,12 +26,23 @@ export function SetMenuSheet({ resultSet, onLoad }: SetMenuSheetProps) {
   const openSheet = useOpenSheet();
   const { shareText } = useShare();
   const store = useCollectionStore('resultSets');
+  const { draft, updateDraft } = useDraft(getEvent(resultSet.eventId));
+  const dateOfBirth = useProfile((profile) => profile.dateOfBirth);
   const { saveRecord } = useRecordActions(store);
   const addSetToRecords = useAddSetToRecords();
   const hasMarks = Object.values(resultSet.entries).some(isMeasured);
 
   function renameSet(name: string, scorecard: Scorecard) {
-    return saveRecord({ ...resultSet, ...scorecard, name, updatedAt: clock.getWallTimeMs() });
+    const isSaved = saveRecord({
+      ...resultSet,
+      ...scorecard,
+      name,
+      updatedAt: clock.getWallTimeMs(),
+    });
+    if (isSaved && draft.resultSetId === resultSet.id) {
+      updateDraft((current) => setScorecardDate(current, scorecard.date, dateOfBirth));
+    }
+    return isSaved;
   }
 
   const renameSheet = (

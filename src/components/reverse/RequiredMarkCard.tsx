@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { useAnnounceChange } from '../../hooks/useAnnounceChange';
 import { TouchableCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
@@ -30,6 +31,7 @@ export function RequiredMarkCard({
   onPress,
 }: RequiredMarkCardProps) {
   const { t } = useTranslation();
+  useAnnounceChange(markText ?? '');
   const displayedMark = markText ?? '0.00';
   return (
     <TouchableCard
@@ -58,7 +60,7 @@ export function RequiredMarkCard({
           testID="reverse-mark"
           variant={displayedMark.length > MAX_HERO_LENGTH ? 'display' : 'hero'}
           color={markText ? 'accentText' : 'muted'}
-          aria-live="polite"
+
           isNumeric
         >
           {displayedMark}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import { formatMark } from '../../domain/marks/formatMark';
+import { createRequiredEntry } from '../../domain/marks/imperial';
 import { findRequiredMark, getPointsRange } from '../../domain/scoring/findRequiredMark';
 import {
   getRaceDistanceM,
@@ -54,6 +55,7 @@ export function ReverseResult({
   }
 
   const { mark } = required;
+  const entry = { ...createRequiredEntry(mark, parameters.discipline, units), isHandTimed };
   const scoredPoints = scoreMark(mark, parameters, isHandTimed);
   const tableProps = { centerMark: mark, parameters, isHandTimed };
 
@@ -63,7 +65,7 @@ export function ReverseResult({
         {...cardProps}
         markText={formatMark(mark, parameters.discipline.kind, isHandTimed)}
         detail={joinDetails(
-          describeRow({ mark, isHandTimed }, parameters, units),
+          describeRow(entry, parameters, units),
           scoredPoints !== points && t('marks.points', { count: scoredPoints }),
           isBeyondWorldRecord(mark, parameters, event.sex, isHandTimed)
             ? t('reverse.beyondRecord')

@@ -10,10 +10,7 @@ type FormSheetProps<Output> = {
   title: string;
   subtitle?: string;
   /** The result of `useSchemaForm`. */
-  form: {
-    isDirty: boolean;
-    handleSubmit: (onValid: (output: Output) => void) => () => Promise<unknown>;
-  };
+  form: { isDirty: boolean; submitValues: (onValid: (output: Output) => void) => void };
   submitLabel?: string;
   /** Receives validated values. The sheet closes if it returns true. */
   onSubmit: (output: Output) => boolean;
@@ -36,9 +33,9 @@ export function FormSheet<Output>({
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
 
-  const submitForm = form.handleSubmit((output) => {
+  function submitOutput(output: Output) {
     if (onSubmit(output)) closeSheet();
-  });
+  }
 
   return (
     <Sheet
@@ -61,7 +58,7 @@ export function FormSheet<Output>({
             <Button
               testID="form-submit"
               label={submitLabel ?? t('common.save')}
-              onPress={() => void submitForm()}
+              onPress={() => form.submitValues(submitOutput)}
             />
           </Fill>
         </Row>

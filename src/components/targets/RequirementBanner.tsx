@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { CombinedEvent } from '../../domain/events/types';
 import { formatMark, formatTime } from '../../domain/marks/formatMark';
-import { findImperialText } from '../../domain/marks/imperial';
+import { createRequiredEntry, findImperialText } from '../../domain/marks/imperial';
 import type { Mark } from '../../domain/marks/types';
 import { findRequirement, type Requirement } from '../../domain/scorecard/findRequirement';
 import { getRaceDistanceM } from '../../domain/scoring/scoreMark';
@@ -57,7 +57,10 @@ function MarkBanner({ event, requirement, mark }: MarkBannerProps) {
     if (isBeyondWorldRecord(mark, parameters, event.sex, isHandTimed))
       return t('reverse.beyondRecord');
     if (!race)
-      return joinDetails(formatRowName(parameters), findImperialText({ mark }, discipline, units));
+      return joinDetails(
+        formatRowName(parameters),
+        findImperialText(createRequiredEntry(mark, discipline, units), discipline, units),
+      );
     return t('calculator.banner.lap', {
       time: formatTime(getTimeAt(LAP_DISTANCES_M[event.venue], race)),
     });
@@ -68,11 +71,11 @@ function MarkBanner({ event, requirement, mark }: MarkBannerProps) {
       <Icon name="flag" color="accentText" />
       <Fill>
         <Text>
-          <Trans
-            i18nKey={`calculator.banner.${discipline.kind}`}
-            values={{ mark: markText, targetTotal }}
-            components={{ mark: <Text weight="bold" color="accentText" /> }}
-          />
+          {t(`calculator.banner.${discipline.kind}`)}{' '}
+          <Text weight="bold" color="accentText">
+            {markText}
+          </Text>{' '}
+          {t('calculator.banner.forTotal', { targetTotal })}
         </Text>
         <Text variant="caption" color="muted">
           {joinDetails(t('marks.points', { count: points }), getDetail())}
@@ -111,7 +114,7 @@ export const RequirementBanner = memo(function RequirementBanner({
 }) {
   const { t } = useTranslation();
   const { draft, summary } = useDraft(event);
-  const requirement = findRequirement(draft, summary);
+  const requirement = findRequirement(draft, summary, event.sex);
   if (!requirement) return null;
 
   const { outcome, targetTotal, points, parameters } = requirement;

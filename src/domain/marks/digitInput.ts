@@ -3,7 +3,7 @@ import type { Discipline } from '../events/types';
 const MIN_DISTANCE_DIGIT_COUNT = 3;
 
 /** Matches input that has no separator and at least one non-zero digit. */
-export function isDigitInput(text: string): boolean {
+function isDigitInput(text: string): boolean {
   return /^0*[1-9]\d*$/.test(text);
 }
 

@@ -52,9 +52,8 @@ function getActiveRow({ activeIndex }: EntryState, rows: EntryRow[]) {
 }
 
 function setInputText(index: number, text: string, isEditingEntry: boolean): EntryTransition {
-  const state = createEntryState(index);
-  if (text !== '') return { state: { ...state, input: { text, error: null, isEditingEntry } } };
-  return isEditingEntry ? { state, commit: { index, entry: undefined } } : { state };
+  const input = text !== '' || isEditingEntry ? { text, error: null, isEditingEntry } : null;
+  return { state: { ...createEntryState(index), input } };
 }
 
 /** Commits the input and activates `nextIndex`. Invalid input stays active with its error. */

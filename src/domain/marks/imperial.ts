@@ -18,6 +18,10 @@ const LONG_THROW_IDS = [
   'javelin-ball-throw',
 ];
 
+function getStepInches(disciplineId: DisciplineId): number {
+  return LONG_THROW_IDS.includes(disciplineId) ? 1 : 0.25;
+}
+
 export function convertInchesToMark(inches: number): Mark {
   return Math.round((inches * MICROMETRES_PER_INCH) / MICROMETRES_PER_CENTIMETRE);
 }
@@ -28,7 +32,7 @@ export function convertInchesToMark(inches: number): Mark {
  */
 export function convertMarkToInches(mark: Mark, disciplineId: DisciplineId): number {
   const allowanceMicrometres = VERTICAL_JUMP_IDS.includes(disciplineId) ? 2000 : 4990;
-  const stepInches = LONG_THROW_IDS.includes(disciplineId) ? 1 : 0.25;
+  const stepInches = getStepInches(disciplineId);
   const micrometres = mark * MICROMETRES_PER_CENTIMETRE + allowanceMicrometres;
   return Math.floor(micrometres / (MICROMETRES_PER_INCH * stepInches)) * stepInches;
 }
@@ -50,6 +54,18 @@ export function formatInches(totalInches: number): string {
 
 export function getEntryInches(entry: MeasuredEntry, disciplineId: DisciplineId): number {
   return entry.enteredInches ?? convertMarkToInches(entry.mark, disciplineId);
+}
+
+/** In imperial `units`, rounds a required `mark` up to the feet and inches that still reach it. */
+export function createRequiredEntry(
+  mark: Mark,
+  { id }: Discipline,
+  units: UnitSystem,
+): MeasuredEntry {
+  if (units === 'metric') return { mark };
+  const inches = convertMarkToInches(mark, id);
+  const isSufficient = convertInchesToMark(inches) >= mark;
+  return { mark, enteredInches: isSufficient ? inches : inches + getStepInches(id) };
 }
 
 /** Returns feet and inches for a field mark, if `units` is imperial or it was entered that way. */

@@ -71,11 +71,14 @@ export function hasInchesOverflow({ feet, inches }: ImperialInput): boolean {
  */
 export function parseImperialInput(
   input: ImperialInput,
+  discipline: Discipline,
   initialEntry?: MeasuredEntry,
 ): MeasuredEntry | null {
   const enteredInches =
     Number(input.feet) * INCHES_PER_FOOT + Number(input.inches) + input.quarterCount / 4;
   if (enteredInches === 0 || hasInchesOverflow(input)) return null;
-  if (initialEntry && input.selection === 'all') return initialEntry;
+  if (initialEntry && enteredInches === getEntryInches(initialEntry, discipline.id)) {
+    return initialEntry;
+  }
   return { mark: convertInchesToMark(enteredInches), enteredInches };
 }

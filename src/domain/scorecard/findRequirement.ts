@@ -1,4 +1,4 @@
-import isEmpty from 'lodash/isEmpty';
+import type { Sex } from '../events/types';
 import {
   findRequiredMark,
   MAX_REALISTIC_POINTS,
@@ -22,12 +22,13 @@ function findOutcome(
   points: number,
   parameters: ScoringParameters,
   isHandTimed: boolean,
+  sex: Sex,
 ): Requirement['outcome'] {
   if (points <= 0) return { kind: 'reached' };
   if (points > MAX_REALISTIC_POINTS) return { kind: 'unrealistic' };
   const required = findRequiredMark(points, parameters, isHandTimed);
   const { kind, plausibleMin, plausibleMax, worldRecord } = parameters.discipline;
-  if (required.kind !== 'mark' || !isEmpty(worldRecord)) return required;
+  if (required.kind !== 'mark' || worldRecord[sex] !== undefined) return required;
 
   // Without a world record to compare with, the plausible range bounds what is realistic.
   const isTooGood = kind === 'track' ? required.mark < plausibleMin : required.mark > plausibleMax;
@@ -38,6 +39,7 @@ function findOutcome(
 export function findRequirement(
   scorecard: Scorecard,
   { remainingRows, targetTotal, total }: ScorecardSummary,
+  sex: Sex,
 ): Requirement | null {
   const [row] = remainingRows;
   if (!row || remainingRows.length > 1 || targetTotal === null) return null;
@@ -45,6 +47,6 @@ export function findRequirement(
   const { parameters } = row;
   const isHandTimed = isRowHandTimed(scorecard, parameters.discipline);
   const points = targetTotal - total;
-  const outcome = findOutcome(points, parameters, isHandTimed);
+  const outcome = findOutcome(points, parameters, isHandTimed, sex);
   return { parameters, isHandTimed, targetTotal, points, outcome };
 }

@@ -38,7 +38,7 @@ function findHighlight(points: number | null, donePoints: number[]): Highlight |
   return points === Math.min(...donePoints) ? 'lowest' : null;
 }
 
-export function sumTargetPoints(rows: ScoredRow[]): number {
+function sumTargetPoints(rows: ScoredRow[]): number {
   return sumBy(rows, (row) => row.targetPoints ?? 0);
 }
 

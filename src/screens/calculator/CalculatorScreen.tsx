@@ -9,13 +9,12 @@ import { StatsSheet } from '../../components/calculator/StatsSheet';
 import { TotalSummary } from '../../components/calculator/TotalSummary';
 import { useMastersAgePrompt } from '../../components/calculator/useMastersAgePrompt';
 import { useScorecardEntry } from '../../components/calculator/useScorecardEntry';
-import { Button } from '../../components/common/Button';
 import { Inset } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
 import type { HeaderAction } from '../../components/common/ScreenHeader';
+import { ShowKeypadButton } from '../../components/marks/RowKeypad';
 import { RequirementBanner } from '../../components/targets/RequirementBanner';
 import { getEvent } from '../../data/events';
-import { findFirstBlankIndex } from '../../domain/marks/entryState';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useRecentEvent } from '../../hooks/useRecentEvent';
 import { useOpenSheet } from '../../hooks/useSheet';
@@ -27,8 +26,8 @@ export function CalculatorScreen({ route }: StaticScreenProps<{ eventId: string 
   const isShortScreen = useIsShortScreen();
   const event = getEvent(route.params.eventId);
   const scorecardEntry = useScorecardEntry(event);
-  const { summary, mode, entryRows, isKeypadVisible, selectRow, selectMode } = scorecardEntry;
-  const { commitInput } = scorecardEntry.markEntry;
+  const { draft, summary, updateDraft, mode, selectMode } = scorecardEntry;
+  const { commitInput, isKeypadVisible, showKeypad } = scorecardEntry.keypadEntry;
   useRecentEvent(event.id);
   useMastersAgePrompt(event, scorecardEntry);
 
@@ -65,18 +64,7 @@ export function CalculatorScreen({ route }: StaticScreenProps<{ eventId: string 
       actions={actions}
       isScrollable={false}
       keypad={isKeypadVisible && <ScorecardKeypad scorecardEntry={scorecardEntry} />}
-      footer={
-        !isKeypadVisible && (
-          <Button
-            testID="keypad-show"
-            variant="secondary"
-            icon="keypad"
-            isCompact
-            label={t('marks.keypad.show')}
-            onPress={() => selectRow(findFirstBlankIndex(entryRows) ?? 0)}
-          />
-        )
-      }
+      footer={!isKeypadVisible && <ShowKeypadButton onPress={showKeypad} />}
     >
       <Inset $gap="xs">
         <TotalSummary
@@ -85,7 +73,15 @@ export function CalculatorScreen({ route }: StaticScreenProps<{ eventId: string 
           isCompact={isShortScreen && isKeypadVisible}
         />
         {mode === 'results' && <RequirementBanner event={event} />}
-        <ScorecardControls event={event} mode={mode} onModeChange={selectMode} />
+        <ScorecardControls
+          event={event}
+          mode={mode}
+          onModeChange={selectMode}
+          date={draft.date}
+          ageGrading={draft.ageGrading}
+          areSprintsHandTimed={draft.areSprintsHandTimed}
+          updateDraft={updateDraft}
+        />
       </Inset>
       <ScorecardTable event={event} scorecardEntry={scorecardEntry} />
     </Screen>

@@ -75,16 +75,17 @@ export function SessionEditorScreen({ route }: SessionEditorScreenProps) {
     if (nameField.error) nameInputRef.current?.focus();
   }, [nameField.error]);
 
-  const submitForm = form.handleSubmit((values) => {
-    const savedSession = { id, type, ...values };
-    if (!saveRecord(savedSession)) return;
-    setIsSaved(true);
-    if (scheduleDate) {
-      openSheet(<AddToScheduleSheet session={savedSession} initialDate={scheduleDate} />);
-    } else {
-      showToast({ message: t('training.editor.saved', { name: values.name }) });
-    }
-  });
+  const submitForm = () =>
+    form.submitValues((values) => {
+      const savedSession = { id, type, ...values };
+      if (!saveRecord(savedSession)) return;
+      setIsSaved(true);
+      if (scheduleDate) {
+        openSheet(<AddToScheduleSheet session={savedSession} initialDate={scheduleDate} />);
+      } else {
+        showToast({ message: t('training.editor.saved', { name: values.name }) });
+      }
+    });
 
   return (
     <Screen
@@ -95,7 +96,7 @@ export function SessionEditorScreen({ route }: SessionEditorScreenProps) {
           testID="session-save"
           label={t('training.editor.save')}
           disabled={isSaved}
-          onPress={() => void submitForm()}
+          onPress={submitForm}
         />
       }
     >

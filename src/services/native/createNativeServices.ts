@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
 import { systemClock } from '../Clock';
 import type { Services } from '../Services';
 import { createNativeAudio } from './createNativeAudio';
@@ -19,6 +20,8 @@ export function createNativeServices(): Services {
     locale: { getRegionCode: () => getLocales()[0].regionCode },
     sharing: nativeSharing,
     datePicker: nativeDatePicker,
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     createId: randomUUID,
     getRandomNumber: Math.random,
   };

@@ -6,26 +6,20 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 import noop from 'lodash/noop';
+import { Platform, Vibration } from 'react-native';
 import type { HapticPattern, Haptics } from '../Haptics';
 
-const PULSE_INTERVAL_MS = 90;
-
-/** One impact lasts about 60 ms, which is too short to notice during exercise. */
-async function playPulses(pulseCount: number) {
-  for (let index = 0; index < pulseCount; index += 1) {
-    await impactAsync(ImpactFeedbackStyle.Heavy);
-    await new Promise((resolve) => setTimeout(resolve, PULSE_INTERVAL_MS));
-  }
-}
+/** Android alternates pause and vibration durations; iOS takes the delays between vibrations. */
+const FINISH_PATTERN_MS = Platform.OS === 'android' ? [0, 400, 200, 400, 200, 400] : [0, 600, 600];
 
 const FEEDBACK_BY_PATTERN: Record<HapticPattern, () => Promise<void>> = {
   key: selectionAsync,
-  success: () => notificationAsync(NotificationFeedbackType.Success),
   error: () => notificationAsync(NotificationFeedbackType.Error),
   impact: () => impactAsync(ImpactFeedbackStyle.Medium),
-  warning: () => playPulses(1),
-  transition: () => playPulses(5),
-  finish: () => playPulses(12),
+  warning: () => impactAsync(ImpactFeedbackStyle.Heavy),
+  // An impact is too short and weak to notice during exercise.
+  transition: async () => Vibration.vibrate(),
+  finish: async () => Vibration.vibrate(FINISH_PATTERN_MS),
 };
 
 export const nativeHaptics: Haptics = {

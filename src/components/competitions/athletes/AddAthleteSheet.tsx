@@ -1,9 +1,8 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useEffect, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type TextInput } from 'react-native';
 import type { AthleteDetails, Competition } from '../../../domain/competition/types';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { joinDetails } from '../../../i18n/formatText';
 import { FormSheet } from '../../sheets/FormSheet';
 import { useStoredCompetition } from '../useCompetitions';
@@ -18,24 +17,18 @@ export function AddAthleteSheet({ competition }: { competition: Competition }) {
   const { addAthletes } = useAthleteActions(competition.id);
   const nameRef = useRef<TextInput>(null);
   const [lastAdded, setLastAdded] = useState<AthleteDetails | null>(null);
-  const { control, formState, handleSubmit, reset } = useForm({
-    resolver: valibotResolver(createAthleteFormSchema(competition)),
-    defaultValues: { name: '', bib: '', age: '' },
-  });
-
-  // react-hook-form requires `reset` to run after the submission has finished.
-  useEffect(() => {
-    if (!lastAdded) return;
-    reset();
-    nameRef.current?.focus();
-    AccessibilityInfo.announceForAccessibility(
-      t('competitions.athletes.added', { name: lastAdded.name }),
-    );
-  }, [lastAdded, reset, t]);
+  const form = useSchemaForm(createAthleteFormSchema(competition), { name: '', bib: '', age: '' });
 
   /** Returns false, which keeps the sheet open. */
   function addAthlete(details: AthleteDetails): boolean {
-    if (addAthletes([details])) setLastAdded(details);
+    if (addAthletes([details])) {
+      setLastAdded(details);
+      form.resetValues();
+      nameRef.current?.focus();
+      AccessibilityInfo.announceForAccessibility(
+        t('competitions.athletes.added', { name: details.name }),
+      );
+    }
     return false;
   }
 
@@ -46,16 +39,16 @@ export function AddAthleteSheet({ competition }: { competition: Competition }) {
         t('competitions.athleteCount', { count: athletes.length }),
         lastAdded && t('competitions.athletes.added', { name: lastAdded.name }),
       )}
-      form={{ isDirty: formState.isDirty, handleSubmit }}
+      form={form}
       submitLabel={t('competitions.athletes.addNext')}
       onSubmit={addAthlete}
     >
       <AthleteFormFields
-        control={control}
+        form={form}
         hasAgeField={competition.editionId !== null}
         otherAthletes={athletes}
         nameRef={nameRef}
-        onReturn={() => void handleSubmit(addAthlete)()}
+        onReturn={() => form.submitValues(addAthlete)}
       />
     </FormSheet>
   );

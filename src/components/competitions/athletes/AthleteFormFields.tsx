@@ -1,19 +1,17 @@
 import { useRef, type Ref } from 'react';
-import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { findAthletesByBib } from '../../../domain/competition/bibs';
 import type { AthleteFields } from '../../../domain/competition/parseAthleteList';
 import type { Athlete, AthleteDetails } from '../../../domain/competition/types';
+import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { Fill, Row } from '../../common/Layout';
 import { Notice } from '../../common/Notice';
 import { Text } from '../../common/Text';
 import { TextField } from '../../forms/TextField';
 
-type AthleteControl = Control<AthleteFields, unknown, AthleteDetails>;
-
 type AthleteFormFieldsProps = {
-  control: AthleteControl;
+  form: SchemaForm<AthleteFields, AthleteDetails>;
   hasAgeField: boolean;
   /** The athletes whose bibs cause a warning. */
   otherAthletes: Athlete[];
@@ -23,13 +21,8 @@ type AthleteFormFieldsProps = {
   onReturn?: () => void;
 };
 
-function useTextField(control: AthleteControl, name: keyof AthleteFields) {
-  const { field, fieldState } = useController({ control, name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
-}
-
 export function AthleteFormFields({
-  control,
+  form,
   hasAgeField,
   otherAthletes,
   nameRef,
@@ -38,10 +31,7 @@ export function AthleteFormFields({
   const { t } = useTranslation();
   const bibRef = useRef<TextInput>(null);
   const ageRef = useRef<TextInput>(null);
-  const nameField = useTextField(control, 'name');
-  const bibField = useTextField(control, 'bib');
-  const ageField = useTextField(control, 'age');
-  const [athleteWithSameBib] = findAthletesByBib(otherAthletes, bibField.value);
+  const [athleteWithSameBib] = findAthletesByBib(otherAthletes, form.values.bib);
 
   return (
     <>
@@ -55,7 +45,7 @@ export function AthleteFormFields({
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => bibRef.current?.focus()}
-        {...nameField}
+        {...form.bindField('name')}
       />
       <Row $gap="md" $align="flex-start">
         <Fill>
@@ -69,7 +59,7 @@ export function AthleteFormFields({
             autoCorrect={false}
             submitBehavior={hasAgeField || onReturn ? 'submit' : 'blurAndSubmit'}
             onSubmitEditing={hasAgeField ? () => ageRef.current?.focus() : onReturn}
-            {...bibField}
+            {...form.bindField('bib')}
           />
         </Fill>
         {hasAgeField && (
@@ -81,7 +71,7 @@ export function AthleteFormFields({
               inputMode="numeric"
               submitBehavior={onReturn ? 'submit' : 'blurAndSubmit'}
               onSubmitEditing={onReturn}
-              {...ageField}
+              {...form.bindField('age')}
             />
           </Fill>
         )}

@@ -26,7 +26,7 @@ export function EditAthleteSheet({ competition, athlete }: EditAthleteSheetProps
       onDelete={() => deleteAthlete(athlete, competition.athletes.indexOf(athlete))}
     >
       <AthleteFormFields
-        control={form.control}
+        form={form}
         hasAgeField={competition.editionId !== null || athlete.age !== null}
         otherAthletes={removeRecord(competition.athletes, athlete.id)}
       />

@@ -1,36 +1,27 @@
-import { createContext, memo, useCallback, useContext, useMemo } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import styled from 'styled-components/native';
 import type { Athlete } from '../../../domain/competition/types';
-import type { EntryState } from '../../../domain/marks/entryState';
 import { spacing } from '../../../theme/tokens';
 import { Text } from '../../common/Text';
 import { AthleteMarkRow, type SharedRowProps } from './AthleteMarkRow';
 import { useScrollToActiveItem } from './useScrollToActiveItem';
 
-type ActiveInput = Pick<EntryState, 'activeIndex' | 'input'>;
-
-type AthleteMarkListProps = SharedRowProps &
-  ActiveInput & { starters: Athlete[]; withdrawnCount: number };
+type AthleteMarkListProps = SharedRowProps & {
+  starters: Athlete[];
+  withdrawnCount: number;
+  activeIndex: number | null;
+};
 
 /** The height of a `MarkRow` with one line of title and one of detail. */
 const ESTIMATED_ROW_HEIGHT = 49;
-
-/** Passes the input around the list instead of through it, so that typing does not re-render it. */
-const ActiveInputContext = createContext<ActiveInput>({ activeIndex: null, input: null });
 
 const FooterText = styled(Text)`
   padding: ${spacing.sm}px ${spacing.lg}px;
 `;
 
-function ListItem(props: SharedRowProps & { athlete: Athlete; index: number }) {
-  const { activeIndex, input } = useContext(ActiveInputContext);
-  const isActive = props.index === activeIndex;
-  return <AthleteMarkRow {...props} isActive={isActive} input={isActive ? input : null} />;
-}
-
-const List = memo(function List({
+export const AthleteMarkList = memo(function AthleteMarkList({
   starters,
   withdrawnCount,
   activeIndex,
@@ -38,8 +29,9 @@ const List = memo(function List({
   editionId,
   handTimedDisciplineIds,
   rowIndex,
+  entryStore,
   onSelect,
-}: Omit<AthleteMarkListProps, 'input'>) {
+}: AthleteMarkListProps) {
   const { t } = useTranslation();
   const { listProps, setItemHeight } = useScrollToActiveItem(
     starters,
@@ -50,7 +42,8 @@ const List = memo(function List({
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<Athlete>) => (
       <View onLayout={({ nativeEvent }) => setItemHeight(item.id, nativeEvent.layout.height)}>
-        <ListItem
+        <AthleteMarkRow
+          entryStore={entryStore}
           athlete={item}
           index={index}
           eventId={eventId}
@@ -61,7 +54,7 @@ const List = memo(function List({
         />
       </View>
     ),
-    [editionId, eventId, handTimedDisciplineIds, onSelect, rowIndex, setItemHeight],
+    [editionId, entryStore, eventId, handTimedDisciplineIds, onSelect, rowIndex, setItemHeight],
   );
 
   return (
@@ -81,13 +74,3 @@ const List = memo(function List({
     />
   );
 });
-
-export function AthleteMarkList({ input, ...listProps }: AthleteMarkListProps) {
-  const { activeIndex } = listProps;
-  const activeInput = useMemo(() => ({ activeIndex, input }), [activeIndex, input]);
-  return (
-    <ActiveInputContext value={activeInput}>
-      <List {...listProps} />
-    </ActiveInputContext>
-  );
-}

@@ -6,8 +6,8 @@ import { resolveAthleteParameters } from '../../../data/competitions';
 import { scoreAthlete } from '../../../domain/competition/scoreAthlete';
 import type { Athlete, Competition } from '../../../domain/competition/types';
 import { getElement } from '../../../domain/lists';
-import type { MarkInput } from '../../../domain/marks/entryState';
 import { isMeasured } from '../../../domain/marks/types';
+import type { EntryStore } from '../../../hooks/useMarkEntry';
 import { useProfile } from '../../../hooks/useProfile';
 import { joinDetails } from '../../../i18n/formatText';
 import { describeRow } from '../../calculator/describeRow';
@@ -21,14 +21,13 @@ export type SharedRowProps = Pick<
   'eventId' | 'editionId' | 'handTimedDisciplineIds'
 > & {
   rowIndex: number;
+  entryStore: EntryStore;
   onSelect: (index: number) => void;
 };
 
 type AthleteMarkRowProps = SharedRowProps & {
   athlete: Athlete;
   index: number;
-  isActive: boolean;
-  input: MarkInput | null;
 };
 
 /** Scores its own athlete, so that storing a mark rescores one row. */
@@ -39,8 +38,7 @@ export const AthleteMarkRow = memo(function AthleteMarkRow({
   rowIndex,
   athlete,
   index,
-  isActive,
-  input,
+  entryStore,
   onSelect,
 }: AthleteMarkRowProps) {
   const { t } = useTranslation();
@@ -56,7 +54,7 @@ export const AthleteMarkRow = memo(function AthleteMarkRow({
   const detail = joinDetails(
     total > 0 && t('competitions.marks.total', { total }),
     formatAge(athlete.age, editionId),
-    describeRow(!input && isMeasured(entry) ? entry : undefined, parameters, units),
+    describeRow(isMeasured(entry) ? entry : undefined, parameters, units),
   );
 
   return (
@@ -68,8 +66,8 @@ export const AthleteMarkRow = memo(function AthleteMarkRow({
       entry={entry}
       points={rowPoints[rowIndex] ?? null}
       isHandTimed={handTimedDisciplineIds.includes(parameters.discipline.id)}
-      isActive={isActive}
-      input={input}
+      entryStore={entryStore}
+      index={index}
       leading={<BibBadge bib={athlete.bib} />}
       onPress={() => onSelect(index)}
     />

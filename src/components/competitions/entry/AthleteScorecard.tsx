@@ -1,7 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 import styled from 'styled-components/native';
 import { resolveAthleteParameters } from '../../../data/competitions';
 import { getEvent } from '../../../data/events';
@@ -12,10 +10,10 @@ import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { joinDetails } from '../../../i18n/formatText';
 import { spacing } from '../../../theme/tokens';
 import { TotalSummary } from '../../calculator/TotalSummary';
-import { Button } from '../../common/Button';
 import { Inset } from '../../common/Layout';
 import { Screen } from '../../common/Screen';
-import { useScrollToActiveRow } from '../../marks/useScrollToActiveRow';
+import { MarkRowList } from '../../marks/MarkRowList';
+import { ShowKeypadButton } from '../../marks/RowKeypad';
 import { formatAge, formatBib } from '../formatCompetition';
 import { CompetitionKeypad } from './CompetitionKeypad';
 import { DisciplineMarkRow } from './DisciplineMarkRow';
@@ -28,7 +26,6 @@ const Summary = styled(Inset)`
 `;
 
 export function AthleteScorecard({ competition, athlete }: AthleteScorecardProps) {
-  const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const { eventId, editionId, handTimedDisciplineIds } = competition;
 
@@ -44,9 +41,8 @@ export function AthleteScorecard({ competition, athlete }: AthleteScorecardProps
   const cells = rowParameters.map(({ discipline }, index) =>
     createMarkCell(athlete, discipline, index),
   );
-  const competitionEntry = useCompetitionEntry(competition.id, cells);
-  const { markEntry, isKeypadVisible, selectCell, showKeypad } = competitionEntry;
-  const { scrollViewProps, contentRef, activeRowRef } = useScrollToActiveRow(markEntry.activeIndex);
+  const keypadEntry = useCompetitionEntry(competition.id, cells);
+  const { entryStore, isKeypadVisible, selectRow, showKeypad } = keypadEntry;
 
   return (
     <Screen
@@ -56,22 +52,9 @@ export function AthleteScorecard({ competition, athlete }: AthleteScorecardProps
       )}
       isScrollable={false}
       keypad={
-        isKeypadVisible && (
-          <CompetitionKeypad competition={competition} competitionEntry={competitionEntry} />
-        )
+        isKeypadVisible && <CompetitionKeypad competition={competition} keypadEntry={keypadEntry} />
       }
-      footer={
-        !isKeypadVisible && (
-          <Button
-            testID="keypad-show"
-            variant="secondary"
-            icon="keypad"
-            isCompact
-            label={t('marks.keypad.show')}
-            onPress={showKeypad}
-          />
-        )
-      }
+      footer={!isKeypadVisible && <ShowKeypadButton onPress={showKeypad} />}
     >
       <Summary>
         <TotalSummary
@@ -80,27 +63,20 @@ export function AthleteScorecard({ competition, athlete }: AthleteScorecardProps
           isCompact={isShortScreen && isKeypadVisible}
         />
       </Summary>
-      <ScrollView {...scrollViewProps}>
-        <View ref={contentRef} collapsable={false}>
-          {summary.rows.map((row, index) => {
-            const isActive = index === markEntry.activeIndex;
-            return (
-              <View key={index} ref={isActive ? activeRowRef : null} collapsable={false}>
-                <DisciplineMarkRow
-                  parameters={row.parameters}
-                  entry={row.entry}
-                  points={row.points}
-                  index={index}
-                  isHandTimed={handTimedDisciplineIds.includes(row.parameters.discipline.id)}
-                  isActive={isActive}
-                  input={isActive ? markEntry.input : null}
-                  onSelect={selectCell}
-                />
-              </View>
-            );
-          })}
-        </View>
-      </ScrollView>
+      <MarkRowList>
+        {summary.rows.map((row, index) => (
+          <DisciplineMarkRow
+            key={index}
+            parameters={row.parameters}
+            entry={row.entry}
+            points={row.points}
+            index={index}
+            isHandTimed={handTimedDisciplineIds.includes(row.parameters.discipline.id)}
+            entryStore={entryStore}
+            onSelect={selectRow}
+          />
+        ))}
+      </MarkRowList>
     </Screen>
   );
 }

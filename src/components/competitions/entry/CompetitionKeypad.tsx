@@ -1,61 +1,29 @@
-import { useTranslation } from 'react-i18next';
-import useLatestCallback from 'use-latest-callback';
 import { resolveAthleteParameters } from '../../../data/competitions';
 import type { Competition } from '../../../domain/competition/types';
-import { isMeasured } from '../../../domain/marks/types';
-import { useOpenSheet } from '../../../hooks/useSheet';
+import type { KeypadEntry } from '../../../hooks/useKeypadEntry';
 import { joinDetails } from '../../../i18n/formatText';
-import { MarkKeypad } from '../../keypad/MarkKeypad';
-import { ImperialSheet } from '../../marks/ImperialSheet';
 import { MarkStatusSheet } from '../../marks/MarkStatusSheet';
-import type { CompetitionEntry } from './useCompetitionEntry';
+import { RowKeypad } from '../../marks/RowKeypad';
+import type { MarkCell } from './useCompetitionEntry';
 
-type CompetitionKeypadProps = { competition: Competition; competitionEntry: CompetitionEntry };
+type CompetitionKeypadProps = { competition: Competition; keypadEntry: KeypadEntry<MarkCell> };
 
-/** The mark keypad, and the sheets that its function keys open for the active cell. */
-export function CompetitionKeypad({ competition, competitionEntry }: CompetitionKeypadProps) {
-  const { t } = useTranslation();
-  const openSheet = useOpenSheet();
-  const { markEntry, activeCell, selectCell } = competitionEntry;
-
-  const openStatusSheet = useLatestCallback(() => {
-    if (!activeCell) return;
-    const { athlete, discipline, entry } = activeCell;
-    openSheet(
-      <MarkStatusSheet
-        title={joinDetails(athlete.name, discipline.name)}
-        hasEntry={entry !== undefined}
-        onSelect={markEntry.commitEntry}
-      />,
-    );
-  });
-
-  const openImperialSheet = useLatestCallback(() => {
-    if (!activeCell) return;
-    const { athlete, discipline, entry, rowIndex } = activeCell;
-    openSheet(
-      <ImperialSheet
-        discipline={discipline}
-        parameters={resolveAthleteParameters(competition, athlete.age)[rowIndex]}
-        initialEntry={isMeasured(entry) ? entry : undefined}
-        onSubmit={markEntry.commitEntry}
-      />,
-    );
-  });
-
-  const hideKeypad = useLatestCallback(() => selectCell(null));
-
+export function CompetitionKeypad({ competition, keypadEntry }: CompetitionKeypadProps) {
+  const { activeRow: cell, commitEntry } = keypadEntry;
   return (
-    <MarkKeypad
-      isTrack={!activeCell || activeCell.discipline.kind === 'track'}
-      onCharacter={markEntry.typeCharacter}
-      onBackspace={markEntry.pressBackspace}
-      onEnter={activeCell ? markEntry.pressEnter : hideKeypad}
-      enterText={activeCell ? undefined : t('common.done')}
-      onImperialPress={openImperialSheet}
+    <RowKeypad
+      keypadEntry={keypadEntry}
+      parameters={cell && resolveAthleteParameters(competition, cell.athlete.age)[cell.rowIndex]}
       sideKeyKind="status"
-      onSideKeyPress={openStatusSheet}
-      onHide={hideKeypad}
+      sideKeySheet={
+        cell && (
+          <MarkStatusSheet
+            title={joinDetails(cell.athlete.name, cell.discipline.name)}
+            hasEntry={cell.entry !== undefined}
+            onSelect={commitEntry}
+          />
+        )
+      }
     />
   );
 }

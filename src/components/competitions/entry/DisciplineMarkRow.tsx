@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MarkInput } from '../../../domain/marks/entryState';
 import { isMeasured } from '../../../domain/marks/types';
 import type { ScoredRow } from '../../../domain/scorecard/summarizeScorecard';
+import type { EntryStore } from '../../../hooks/useMarkEntry';
 import { useProfile } from '../../../hooks/useProfile';
 import { formatRowName } from '../../../i18n/formatEquipment';
 import { joinDetails } from '../../../i18n/formatText';
@@ -13,20 +13,18 @@ import { MarkRow } from '../../marks/MarkRow';
 type DisciplineMarkRowProps = Pick<ScoredRow, 'parameters' | 'entry' | 'points'> & {
   index: number;
   isHandTimed: boolean;
-  isActive: boolean;
-  input: MarkInput | null;
+  entryStore: EntryStore;
   onSelect: (index: number) => void;
 };
 
 /** A row of a competitor's scorecard. Unlike the calculator's, it has no targets or notes. */
 export const DisciplineMarkRow = memo(function DisciplineMarkRow({
-  index,
   onSelect,
   ...rowProps
 }: DisciplineMarkRowProps) {
   const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
-  const { parameters, entry, points, input } = rowProps;
+  const { parameters, entry, points, index } = rowProps;
 
   return (
     <MarkRow
@@ -35,7 +33,7 @@ export const DisciplineMarkRow = memo(function DisciplineMarkRow({
       title={formatRowName(parameters)}
       detail={joinDetails(
         entry && points === null && t('calculator.row.afterWithdrawal'),
-        describeRow(!input && isMeasured(entry) ? entry : undefined, parameters, units),
+        describeRow(isMeasured(entry) ? entry : undefined, parameters, units),
       )}
       leading={<GroupBar $group={parameters.discipline.group} />}
       onPress={() => onSelect(index)}

@@ -39,18 +39,18 @@ export function MarksTab({ competition, onTabChange }: CompetitionTabProps) {
     () => getStartList(competition, rowIndex),
     [competition, rowIndex],
   );
-  const competitionEntry = useCompetitionEntry(competition.id, cells);
-  const { markEntry, isKeypadVisible, selectCell, showKeypad } = competitionEntry;
+  const keypadEntry = useCompetitionEntry(competition.id, cells);
+  const { entryStore, isKeypadVisible, selectRow, showKeypad } = keypadEntry;
 
   const selectDiscipline = useLatestCallback((nextRowIndex: number) => {
     const nextCells = getStartList(competition, nextRowIndex).cells;
-    if (selectCell(findFirstBlankIndex(nextCells))) setRowIndex(nextRowIndex);
+    if (selectRow(findFirstBlankIndex(nextCells))) setRowIndex(nextRowIndex);
   });
 
   const openBibSearch = useLatestCallback(() => {
     // Invalid input would refuse the jump, and the next mark would go to the wrong athlete.
-    if (markEntry.commitInput())
-      openSheet(<BibSearchSheet athletes={starters} onSelect={selectCell} />);
+    if (keypadEntry.commitInput())
+      openSheet(<BibSearchSheet athletes={starters} onSelect={selectRow} />);
   });
 
   const footer = (
@@ -77,11 +77,9 @@ export function MarksTab({ competition, onTabChange }: CompetitionTabProps) {
       tab="marks"
       competition={competition}
       onTabChange={onTabChange}
-      onHeaderAction={markEntry.commitInput}
+      onHeaderAction={keypadEntry.commitInput}
       keypad={
-        isKeypadVisible && (
-          <CompetitionKeypad competition={competition} competitionEntry={competitionEntry} />
-        )
+        isKeypadVisible && <CompetitionKeypad competition={competition} keypadEntry={keypadEntry} />
       }
       footer={!isKeypadVisible && footer}
     >
@@ -104,9 +102,9 @@ export function MarksTab({ competition, onTabChange }: CompetitionTabProps) {
         rowIndex={rowIndex}
         starters={starters}
         withdrawnCount={competition.athletes.length - starters.length}
-        activeIndex={markEntry.activeIndex}
-        input={markEntry.input}
-        onSelect={selectCell}
+        activeIndex={keypadEntry.activeIndex}
+        entryStore={entryStore}
+        onSelect={selectRow}
       />
     </CompetitionLayout>
   );

@@ -46,7 +46,7 @@ export function SplitEntrySheet({ initialIndex }: { initialIndex: number }) {
         title={t('training.analysis.delete.title')}
         message={t('training.analysis.delete.message')}
         confirmLabel={t('common.delete')}
-        onConfirm={() => entry.commitEntry(undefined)}
+        onConfirm={entry.deleteActiveSplit}
       />,
     ),
   );
@@ -96,8 +96,7 @@ export function SplitEntrySheet({ initialIndex }: { initialIndex: number }) {
             index={index}
             distanceM={entry.getDistance(index)}
             time={splits[index]?.time}
-            isActive={index === activeIndex}
-            input={index === activeIndex ? entry.input : null}
+            entryStore={entry.entryStore}
             onSelect={entry.selectRow}
             onDelete={confirmDeletion}
           />

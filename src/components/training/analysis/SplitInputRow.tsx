@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import type { MarkInput } from '../../../domain/marks/entryState';
 import { formatTime } from '../../../domain/marks/formatMark';
 import type { Mark } from '../../../domain/marks/types';
 import { createSplitDiscipline } from '../../../domain/training/runSplits';
+import { useRowInput, type EntryStore } from '../../../hooks/useMarkEntry';
 import { formatRangeWarning } from '../../../i18n/formatRangeWarning';
 import type { ColorName } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/tokens';
@@ -23,8 +23,7 @@ type SplitInputRowProps = {
   distanceM: number;
   /** Undefined in the row that adds a split. */
   time: Mark | undefined;
-  isActive: boolean;
-  input: MarkInput | null;
+  entryStore: EntryStore;
   onSelect: (index: number) => void;
   onDelete: () => void;
 };
@@ -49,12 +48,12 @@ export const SplitInputRow = memo(function SplitInputRow({
   index,
   distanceM,
   time,
-  isActive,
-  input,
+  entryStore,
   onSelect,
   onDelete,
 }: SplitInputRowProps) {
   const { t } = useTranslation();
+  const { isActive, input } = useRowInput(entryStore, index);
   const discipline = createSplitDiscipline(distanceM);
   const error = input?.error && t(`marks.errors.${input.error}`);
   const warning = time && !input ? formatRangeWarning(time, discipline) : null;

@@ -1,10 +1,8 @@
 import times from 'lodash/times';
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { parseMark } from '../../../domain/marks/parseMark';
 import { isMeasured } from '../../../domain/marks/types';
 import { MAX_SPLIT_COUNT } from '../../../domain/training/limits';
-import { replaceElement } from '../../../domain/training/replaceElement';
 import { createSplitDiscipline, getDefaultDistance } from '../../../domain/training/runSplits';
 import type { RunSplit } from '../../../domain/training/types';
 import { useCollection, useCollectionStore } from '../../../hooks/useCollection';
@@ -20,8 +18,8 @@ export function useSplitEntry(initialIndex: number) {
     return splits[index]?.distanceM ?? newDistanceM;
   }
 
-  function replaceSplit(index: number, split: RunSplit | null) {
-    store.update((current) => replaceElement(current, index, split));
+  function storeSplit(index: number, split: RunSplit) {
+    store.update((current) => current.toSpliced(index, 1, split));
   }
 
   const markEntry = useMarkEntry({
@@ -31,35 +29,30 @@ export function useSplitEntry(initialIndex: number) {
       entry: splits[index] && { mark: splits[index].time },
     })),
     initialIndex,
-    onCommit: (index, entry) =>
-      replaceSplit(
-        index,
-        isMeasured(entry) ? { distanceM: getDistance(index), time: entry.mark } : null,
-      ),
+    // Blank input leaves its split unchanged: removing it would move the next one under the cursor.
+    onCommit: (index, entry) => {
+      if (isMeasured(entry)) storeSplit(index, { distanceM: getDistance(index), time: entry.mark });
+    },
   });
-  const { activeIndex, input } = markEntry;
+  const { activeIndex } = markEntry;
 
   const setDistance = useLatestCallback((distanceM: number) => {
     if (activeIndex === null) return;
     const split = splits[activeIndex];
-    if (split) replaceSplit(activeIndex, { ...split, distanceM });
+    if (split) storeSplit(activeIndex, { ...split, distanceM });
     else setNewDistanceM(distanceM);
   });
 
-  // Blank input such as "0" deletes its split. Later rows then move up, so the index must not change.
-  const isInputBlank =
-    input !== null &&
-    activeIndex !== null &&
-    parseMark(input.text, createSplitDiscipline(getDistance(activeIndex))).kind === 'blank';
-
-  const selectRow = useLatestCallback((index: number | null) =>
-    isInputBlank ? markEntry.commitEntry(undefined) : markEntry.selectRow(index),
-  );
-
   const pressEnter = useLatestCallback(() => {
-    if (isInputBlank) markEntry.commitEntry(undefined);
-    else if (input || activeIndex !== splits.length) markEntry.pressEnter();
+    if (activeIndex === null || !markEntry.pressEnter()) return;
+    // Blank input adds no split, so its row stays active.
+    if (activeIndex === store.getState().value.length) markEntry.selectRow(activeIndex);
   });
 
-  return { ...markEntry, selectRow, pressEnter, splits, getDistance, setDistance };
+  function deleteActiveSplit() {
+    markEntry.commitEntry(undefined);
+    store.update((current) => current.filter((_split, index) => index !== activeIndex));
+  }
+
+  return { ...markEntry, pressEnter, deleteActiveSplit, splits, getDistance, setDistance };
 }
