@@ -1,6 +1,5 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppThemeProvider } from './src/components/common/AppThemeProvider';
@@ -9,7 +8,6 @@ import { TimerEffects } from './src/components/timers/TimerEffects';
 import { usePersistence } from './src/hooks/usePersistence';
 import { ServicesContext } from './src/hooks/useServices';
 import { StoresContext } from './src/hooks/useStores';
-import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services/Services';
 import { createStores } from './src/stores/createStores';
@@ -37,17 +35,16 @@ export function App({ services, onReady }: AppProps) {
     <ServicesContext value={services}>
       <StoresContext value={stores}>
         <TimerEffects />
-        <I18nextProvider i18n={i18n}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <AppThemeProvider>
-                <ErrorBoundary onReset={stores.sheets.removeAllSheets}>
-                  <RootNavigator />
-                </ErrorBoundary>
-              </AppThemeProvider>
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
-        </I18nextProvider>
+
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <AppThemeProvider>
+              <ErrorBoundary onReset={stores.sheets.removeAllSheets}>
+                <RootNavigator />
+              </ErrorBoundary>
+            </AppThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
       </StoresContext>
     </ServicesContext>
   );

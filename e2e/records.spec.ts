@@ -3,7 +3,7 @@ import { expect, test } from './fixtures';
 test('turns a typed best into a target', async ({ app }) => {
   await app.launch();
   await app.press('home-tile-records', 'record-add-first', 'record-mark');
-  await app.pressKeys('1050');
+  await app.pressKeys('1050⏎');
   await app.pickDate('record-date', '2024-06-12');
   await app.press('form-submit');
   await expect(app.getElement('bests-total')).toHaveText('975');

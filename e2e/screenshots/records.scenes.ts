@@ -41,7 +41,7 @@ test('bests', async ({ app }) => {
   await app.captureScreenshot('records-bests-discipline');
   await app.press('sheet-close', 'record-mark');
   await app.captureScreenshot('records-bests-keypad');
-  await app.pressKeys('1310');
+  await app.pressKeys('1310⏎');
   await app.press('form-submit', 'performance', 'form-delete');
   await app.captureScreenshot('records-bests-deleted');
 });

@@ -1,12 +1,12 @@
 import { createDraft } from '../domain/scorecard/editScorecard';
 import { setScorecardDate } from './scorecards';
 
-function getAgeAfterRedating(age) {
+function getAgeAfterRedating(age, date = '2026-06-09') {
   const draft = {
     ...createDraft('decathlon-men', '2027-06-09'),
     ageGrading: { age, editionId: 'wma-2023' },
   };
-  return setScorecardDate(draft, '2026-06-09', '1977-01-01').ageGrading.age;
+  return setScorecardDate(draft, date, '1977-01-01').ageGrading?.age;
 }
 
 test('a new date recalculates an age that came from the date of birth', () => {
@@ -15,4 +15,8 @@ test('a new date recalculates an age that came from the date of birth', () => {
 
 test('a new date keeps a typed age', () => {
   expect(getAgeAfterRedating(61)).toBe(61);
+});
+
+test('a date before the age of 30 turns grading off', () => {
+  expect(getAgeAfterRedating(50, '2002-06-09')).toBeUndefined();
 });

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { t } from '../i18n';
 import type { TextFile } from '../services/Sharing';
 import { useServices } from './useServices';
 import { useShowToast } from './useShowToast';
 
 /** Wraps the sharing service, and reports a failure in a toast. */
 export function useShare() {
-  const { t } = useTranslation();
   const { sharing } = useServices();
   const showToast = useShowToast();
   const showFailure = () => showToast({ message: t('common.shareFailed'), isError: true });

@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { en } from './en';
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
 void i18n.init({
   lng: 'en',
@@ -13,7 +13,7 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** For code outside components; components call `useTranslation`. */
+/** The language is fixed at launch, so components need no subscription to it. */
 export const t = i18n.t;
 
 declare module 'i18next' {

@@ -80,3 +80,19 @@ test('the ultraweight pentathlon names each row by its weight', async () => {
 
   expect(screen.getByTestId('row-weight-throw')).toHaveTextContent(/^25 lb/);
 });
+
+test('a draft without marks follows a birthday', async () => {
+  const draft = { date: '2027-01-01', ageGrading: { age: 49, editionId: 'wma-2023' } };
+  await openCalculator({ profile: fiftiethBirthdayProfile, draft });
+
+  expect(screen.getByTestId('age-grading')).toHaveTextContent('Age 50');
+});
+
+test('correcting the date of birth regrades the draft', async () => {
+  const app = await openCalculator({ profile: fiftiethBirthdayProfile, draft: sprintDraft });
+  await press('age-grading', 'header-back', 'header-back', 'home-tile-profile');
+
+  await app.pickDate('date-of-birth', '1967-06-09');
+
+  expect(app.readStored('drafts')['decathlon-men'].ageGrading.age).toBe(60);
+});

@@ -126,6 +126,15 @@ test('restores cleared marks with Undo', async () => {
   expect(screen.getByTestId('total-points')).toHaveTextContent('2824');
 });
 
+test('withdraws Undo once a new mark is entered', async () => {
+  await openCalculator({ draft: threeMarkDraft });
+  await press('calculator-menu', 'menu-clear');
+
+  await pressKeys('1100');
+
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 test('reopens a hidden keypad when a row is pressed', async () => {
   await openCalculator();
   await press('keypad-hide');
@@ -150,6 +159,15 @@ describe('hand timing', () => {
     await pressKeys('11⏎');
 
     expect(screen.getByTestId('row-100m')).toHaveTextContent(/11\.24.*11\.0h808/);
+  });
+
+  test('is kept when a time is erased and retyped', async () => {
+    await openCalculator({ draft: { entries: { '100m': { mark: 1200, isHandTimed: true } } } });
+
+    await press('row-100m');
+    await pressKeys('⌫⌫⌫⌫⌫ 1100');
+
+    expect(screen.getByTestId('points-100m')).toHaveTextContent('808');
   });
 
   test('applies to one race alone', async () => {
@@ -185,7 +203,7 @@ describe('feet and inches', () => {
   test('leaves a metric mark unchanged if the converter is submitted unedited', async () => {
     await openCalculator({ draft: { entries: { discus: { mark: 5054 } } } });
 
-    await press('row-discus', 'key-imperial', 'key-enter');
+    await press('row-discus', 'key-imperial', 'imperial-inches', 'key-enter');
 
     expect(screen.getByTestId('mark-discus')).toHaveTextContent('50.54');
   });

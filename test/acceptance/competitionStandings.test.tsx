@@ -36,7 +36,7 @@ test('shows the passing marks for the leader’s mark that the coach types', asy
   await openCompetition(createCompetition(createMedallists(6)));
 
   await press('leader-mark');
-  await pressKeys('21654');
+  await pressKeys('21654⏎');
 
   expect(screen.getByTestId('standing-C')).toHaveTextContent(/2:06\.69 to pass/);
 });

@@ -13,7 +13,7 @@ const openBests = (bests, profile = {}) => openRecords('Bests', { profile, data:
 test('keeps an added best with its date, venue and points after a restart', async () => {
   const app = await openBests([]);
   await press('record-add-first', 'record-discipline', 'option-long-jump', 'record-mark');
-  await pressKeys('700');
+  await pressKeys('700⏎');
   await app.pickDate('record-date', '2026-06-13');
   await typeText('best-venue', ' Bedford ');
   await press('form-submit');
@@ -78,7 +78,7 @@ test('says where a worse mark was saved', async () => {
   await openBests(decathlonBests);
 
   await press('record-add', 'record-mark');
-  await pressKeys('1120');
+  await pressKeys('1120⏎');
   await press('form-submit');
 
   expect(screen.getByTestId('toast')).toHaveTextContent(/under Earlier bests/);
@@ -100,7 +100,7 @@ test("uses the implement of the athlete's age on the chosen date", async () => {
   const app = await openBests([], { dateOfBirth: '2001-04-18' });
 
   await press('record-add', 'record-discipline', 'option-shot-put', 'record-mark');
-  await pressKeys('1500');
+  await pressKeys('1500⏎');
   await app.pickDate('record-date', '2018-06-01');
   await press('form-submit');
 

@@ -114,7 +114,7 @@ describe('adding a saved set', () => {
     });
     await app.restart();
     await press('home-tile-records', 'performance', 'record-mark');
-    await pressKeys('1080');
+    await pressKeys('1080⏎');
     await press('form-submit', 'bests-as-targets', 'calculator-menu', 'menu-sets');
 
     await pressAddSet();

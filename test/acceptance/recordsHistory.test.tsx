@@ -52,7 +52,7 @@ describe('history', () => {
     await openHistory([createResult('long-jump', 710)]);
 
     await press('performance', 'record-mark');
-    await pressKeys('725');
+    await pressKeys('725⏎');
     await press('form-submit');
 
     expectRows('performance', [/7\.25/]);

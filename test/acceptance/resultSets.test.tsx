@@ -99,6 +99,35 @@ test('loading over an unsaved draft offers to save it first', async () => {
   expect(screen.getByTestId('total-points')).toHaveTextContent('9126');
 });
 
+test('reloading a set after saving its changes shows those changes', async () => {
+  await openCalculator({ draft: { ...draft, resultSetId: 'set-1' }, data: oneSet });
+
+  await press('calculator-menu', 'menu-sets', 'result-set', 'load-save-first', 'form-submit');
+
+  expect(screen.getByTestId('total-points')).toHaveTextContent('975');
+});
+
+test('an update of a set can be undone', async () => {
+  const app = await openCalculator({ draft: { ...draft, resultSetId: 'set-1' }, data: oneSet });
+  await saveSet('Another competition');
+
+  await pressByName('Undo');
+
+  expect(app.readStored('resultSets')).toEqual(oneSet.resultSets);
+});
+
+test('a new date of the loaded set also applies to the draft', async () => {
+  const app = await openCalculator({ draft: { ...draft, resultSetId: 'set-1' }, data: oneSet });
+  await press('calculator-menu', 'menu-sets');
+  await pressByName('Actions for Set 1');
+
+  await press('set-rename');
+  await app.pickDate('set-date', '2025-05-01');
+  await press('form-submit');
+
+  expect(app.readStored('drafts')['decathlon-men'].date).toBe('2025-05-01');
+});
+
 describe('the menu of a saved set', () => {
   async function openSetMenu() {
     const app = await openCalculator({ data: oneSet });

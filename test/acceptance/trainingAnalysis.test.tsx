@@ -112,14 +112,21 @@ test('a split can be deleted', async () => {
   expect(readTimes(app)).toEqual([6000, 6400, 6300]);
 });
 
-test('leaving a split retyped as zero deletes it and keeps a row active', async () => {
+test('erasing and retyping a split leaves the next one unchanged', async () => {
   const app = await openAnalysis({ runSplits: SPLITS });
-  await press('split-3', 'key-0');
+  await press('split-1');
 
-  await press('split-input-4');
+  await pressKeys('⌫⌫⌫⌫⌫ 6150');
 
-  expect(readTimes(app)).toEqual([6000, 5900, 6400]);
-  expect(screen.getByTestId('split-input-3')).toBeSelected();
+  expect(readTimes(app)).toEqual([6000, 6150, 6400, 6300]);
+});
+
+test('Enter on the empty row keeps it active', async () => {
+  await openAnalysis({ runSplits: SPLITS });
+
+  await press('splits-add', 'key-enter');
+
+  expect(screen.getByTestId('split-input-4')).toBeSelected();
 });
 
 test('one distance can be set for all splits', async () => {

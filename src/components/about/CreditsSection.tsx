@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import licenses from '../../data/json/licenses.json';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { IconBadge } from '../common/Badge';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
@@ -15,7 +15,6 @@ const ASSETS = [
 ] as const;
 
 export function CreditsSection() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
 

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { IconBadge } from '../common/Badge';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
@@ -11,7 +11,6 @@ const STATEMENTS = [
 ] as const;
 
 export function PrivacySection() {
-  const { t } = useTranslation();
   return (
     <Section title={t('backup.about.privacy.title')}>
       <ListCard>

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
@@ -7,7 +7,6 @@ import { Section } from '../common/Section';
 const SOURCE_IDS = ['scoring', 'ageFactors', 'rules', 'national'] as const;
 
 export function SourcesSection() {
-  const { t } = useTranslation();
   return (
     <Section title={t('backup.about.sources.title')}>
       <ListCard>

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { IconBadge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/ListCard';
@@ -12,7 +12,6 @@ import { ImportRow } from './ImportRow';
 import { LastExportCard } from './LastExportCard';
 
 export function BackupSection() {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
 
   return (

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { t } from '../../i18n';
 import { COLLECTION_NAMES } from '../../storage/collections';
 import type { RecordCounts } from '../../storage/countRecords';
 import { spacing } from '../../theme/tokens';
@@ -35,7 +35,6 @@ const CountCell = styled(Text)`
 
 /** One row per collection that is not empty in every column. The last column is emphasized. */
 export function CountTable({ columns }: { columns: CountColumn[] }) {
-  const { t } = useTranslation();
   const names = COLLECTION_NAMES.filter((name) => columns.some(({ counts }) => counts[name] !== 0));
 
   return (

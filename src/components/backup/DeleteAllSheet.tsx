@@ -1,10 +1,10 @@
 import noop from 'lodash/noop';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { useCloseSheet } from '../../hooks/useSheet';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useStores } from '../../hooks/useStores';
+import { t } from '../../i18n';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/ListCard';
 import { Text } from '../common/Text';
@@ -15,7 +15,6 @@ import { LastExportCard } from './LastExportCard';
 import { usePendingAction } from './usePendingAction';
 
 export function DeleteAllSheet() {
-  const { t } = useTranslation();
   const { sharing } = useServices();
   const { deleteAllData } = useStores();
   const closeSheet = useCloseSheet();

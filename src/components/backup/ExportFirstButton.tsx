@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { Button } from '../common/Button';
 import { ExportSheet } from './ExportSheet';
 
 export function ExportFirstButton({ disabled }: { disabled: boolean }) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   return (
     <Button

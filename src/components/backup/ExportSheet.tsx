@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '../../domain/dates';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useStores } from '../../hooks/useStores';
+import { t } from '../../i18n';
 import { serializeBackup } from '../../storage/backup/serializeBackup';
 import { isReadOnly } from '../../stores/createCollectionStore';
 import { Button } from '../common/Button';
@@ -17,7 +17,6 @@ import { PhoneCountTable } from './PhoneCountTable';
 import { usePendingAction } from './usePendingAction';
 
 export function ExportSheet() {
-  const { t } = useTranslation();
   const { clock, sharing } = useServices();
   const { collections, createSnapshot } = useStores();
   const openSheet = useOpenSheet();

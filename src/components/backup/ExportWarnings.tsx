@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useStores';
+import { t } from '../../i18n';
 import { getAffectedNames } from '../../stores/createStorageErrorStore';
 import { Notice } from '../common/Notice';
 import { formatPartNames } from './formatPartNames';
@@ -9,7 +9,6 @@ const INCOMPLETE_EXPORT_ERRORS = ['read-failed', 'newer-version', 'too-large'] a
 
 /** Names the collections that an export made now could not restore in full. */
 export function ExportWarnings() {
-  const { t } = useTranslation();
   const { errors } = useStore(useStores().storageErrors);
 
   return INCOMPLETE_EXPORT_ERRORS.map((error) => {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useCloseSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import type { ImportError } from '../../storage/backup/ImportError';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -18,7 +18,6 @@ type ImportErrorSheetProps = {
 };
 
 export function ImportErrorSheet({ error, fileName, retryLabel, onRetry }: ImportErrorSheetProps) {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const { title, message, location } = formatImportError(error);
 

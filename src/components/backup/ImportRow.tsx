@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import type { PickedFile } from '../../services/Sharing';
 import { ImportError } from '../../storage/backup/ImportError';
 import { readBackup } from '../../storage/backup/parseBackup';
@@ -12,7 +12,6 @@ import { usePendingAction } from './usePendingAction';
 
 /** Picks and validates a file, then opens its preview or the reason that it was refused. */
 export function ImportRow() {
-  const { t } = useTranslation();
   const { sharing } = useServices();
   const openSheet = useOpenSheet();
   const [isOpening, startOpening] = usePendingAction(openFile);

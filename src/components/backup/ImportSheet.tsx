@@ -1,8 +1,8 @@
 import noop from 'lodash/noop';
-import { useTranslation } from 'react-i18next';
 import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useStores } from '../../hooks/useStores';
+import { t } from '../../i18n';
 import type { Backup } from '../../storage/backup/Backup';
 import { ImportError } from '../../storage/backup/ImportError';
 import { COLLECTION_NAMES } from '../../storage/collections';
@@ -22,7 +22,6 @@ import { useRecordCounts } from './useRecordCounts';
 
 /** Compares a validated `backup` with the current data, and restores it on confirmation. */
 export function ImportSheet({ backup, fileName }: { backup: Backup; fileName: string }) {
-  const { t } = useTranslation();
   const { restoreSnapshot } = useStores();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();

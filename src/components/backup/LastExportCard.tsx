@@ -1,14 +1,13 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { parseCalendarDate } from '../../domain/dates';
 import { useProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 import { formatExportDate } from './formatExportDate';
 import { SummaryCard } from './SummaryCard';
 
 export function LastExportCard({ children }: { children?: ReactNode }) {
-  const { t } = useTranslation();
   const lastExportedAt = useProfile((profile) => profile.lastExportedAt);
   const today = useToday();
 

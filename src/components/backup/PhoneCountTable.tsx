@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { CountTable } from './CountTable';
 import { useRecordCounts } from './useRecordCounts';
 
 export function PhoneCountTable() {
-  const { t } = useTranslation();
   const counts = useRecordCounts();
   const unknownText = t('backup.table.unknown');
   return <CountTable columns={[{ label: t('backup.table.entries'), counts, unknownText }]} />;

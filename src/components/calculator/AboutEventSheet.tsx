@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
+import { t } from '../../i18n';
 import { formatEventDivision, joinDetails } from '../../i18n/formatText';
 import { IconBadge } from '../common/Badge';
 import { ListCard } from '../common/ListCard';
@@ -14,7 +14,6 @@ const STATUS_BADGES = {
 } as const;
 
 export function AboutEventSheet({ event }: { event: CombinedEvent }) {
-  const { t } = useTranslation();
   const { scoringStatus } = event;
   return (
     <Sheet

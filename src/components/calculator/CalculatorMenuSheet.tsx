@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import { clearEntries, hasEntries, hasTargets } from '../../domain/scorecard/editScorecard';
 import { MAX_RESULT_SETS_PER_EVENT } from '../../domain/scorecard/resultSets';
@@ -9,6 +8,7 @@ import { useResultSets } from '../../hooks/useResultSets';
 import { useShare } from '../../hooks/useShare';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { useShowToast } from '../../hooks/useShowToast';
+import { t } from '../../i18n';
 import { formatScorecardText } from '../resultSets/formatScorecardText';
 import { ResultSetsSheet } from '../resultSets/ResultSetsSheet';
 import { SaveSetSheet } from '../resultSets/SaveSetSheet';
@@ -23,7 +23,6 @@ type CalculatorMenuSheetProps = {
 };
 
 export function CalculatorMenuSheet({ event, onDraftReplace }: CalculatorMenuSheetProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import { formatEntry, formatHundredths } from '../../domain/marks/formatMark';
 import { isMeasured } from '../../domain/marks/types';
 import { setRowHandTimed } from '../../domain/scorecard/editScorecard';
 import { getHandCorrection } from '../../domain/scoring/scoreMark';
 import { useDraft } from '../../hooks/useDraft';
+import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { joinDetails } from '../../i18n/formatText';
 import { ListCard } from '../common/ListCard';
@@ -13,7 +13,6 @@ import { SwitchRow } from '../forms/SwitchRow';
 import { Sheet } from '../sheets/Sheet';
 
 export function HandTimingSheet({ event }: { event: CombinedEvent }) {
-  const { t } = useTranslation();
   const { summary, updateDraft } = useDraft(event);
   const raceRows = summary.rows.filter((row) => row.parameters.discipline.kind === 'track');
 

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { formatDelta } from '../../domain/marks/formatMark';
 import { isMeasured } from '../../domain/marks/types';
 import type { ScoredRow } from '../../domain/scorecard/summarizeScorecard';
 import type { EntryStore } from '../../hooks/useMarkEntry';
 import { useProfile } from '../../hooks/useProfile';
+import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { BLANK_TEXT, joinDetails } from '../../i18n/formatText';
 import { Text } from '../common/Text';
@@ -50,7 +50,6 @@ type ScorecardRowProps = ScoredRow & {
 
 /** Takes the fields of a `ScoredRow` as separate props, so that unchanged rows skip rendering. */
 export const ScorecardRow = memo(function ScorecardRow(props: ScorecardRowProps) {
-  const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
   const { parameters, target, targetPoints } = props;
   const name = formatRowName(parameters);

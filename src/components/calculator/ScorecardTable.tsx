@@ -1,10 +1,10 @@
 import sumBy from 'lodash/sumBy';
 import { Fragment, memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { splitIntoDays } from '../../domain/events/splitIntoDays';
 import type { CombinedEvent } from '../../domain/events/types';
 import { isRowHandTimed } from '../../domain/scorecard/editScorecard';
+import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/formatText';
 import { spacing } from '../../theme/tokens';
 import { Fill, Row } from '../common/Layout';
@@ -25,7 +25,6 @@ const ColumnLabel = styled(Text).attrs({ variant: 'label', align: 'right' })<{ $
 type DayHeaderProps = { title: string; hasTargetColumn: boolean };
 
 const DayHeader = memo(function DayHeader({ title, hasTargetColumn }: DayHeaderProps) {
-  const { t } = useTranslation();
   return (
     <HeaderRow $gap="sm">
       <Fill>
@@ -45,7 +44,6 @@ const DayHeader = memo(function DayHeader({ title, hasTargetColumn }: DayHeaderP
 type ScorecardTableProps = { event: CombinedEvent; scorecardEntry: ScorecardEntry };
 
 export function ScorecardTable({ event, scorecardEntry }: ScorecardTableProps) {
-  const { t } = useTranslation();
   const { draft, summary, mode, keypadEntry } = scorecardEntry;
 
   const hasTargetColumn = mode === 'results' && summary.rows.some((row) => row.target);

@@ -1,10 +1,10 @@
 import round from 'lodash/round';
-import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import { calculateStats } from '../../domain/scorecard/calculateStats';
 import type { ScoredRow } from '../../domain/scorecard/summarizeScorecard';
 import { useDraft } from '../../hooks/useDraft';
 import { useCloseSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { ShareBar } from '../charts/ShareBar';
 import { Card } from '../common/Card';
@@ -43,7 +43,6 @@ function ExtremeCard({ label, tone, points, rows }: ExtremeCardProps) {
 }
 
 export function StatsSheet({ event }: { event: CombinedEvent }) {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const { rows } = useDraft(event).summary;
   const stats = calculateStats(rows);

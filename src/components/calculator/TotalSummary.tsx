@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { CombinedEvent } from '../../domain/events/types';
 import { formatDelta } from '../../domain/marks/formatMark';
 import type { ScorecardSummary } from '../../domain/scorecard/summarizeScorecard';
 import { useAnnounceChange } from '../../hooks/useAnnounceChange';
+import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/formatText';
 import { spacing } from '../../theme/tokens';
 import { Row, Stack } from '../common/Layout';
@@ -41,7 +41,6 @@ export const TotalSummary = memo(function TotalSummary({
   summary,
   isCompact,
 }: TotalSummaryProps) {
-  const { t } = useTranslation();
   const { rows, total, doneCount, isWithdrawn, targetTotal, projectedTotal, untargetedCount } =
     summary;
   useAnnounceChange(t('calculator.share.total', { total }));

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { t } from '../../i18n';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -33,7 +33,6 @@ export const ScreenHeader = memo(function ScreenHeader({
   subtitle,
   actions = [],
 }: ScreenHeaderProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const actionCount = Math.max(actions.length, 1);
   const titleWidth = useWindowDimensions().width - (actionCount + 1) * MIN_TOUCH_SIZE - spacing.sm;

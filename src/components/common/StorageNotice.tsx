@@ -1,8 +1,8 @@
 import minBy from 'lodash/minBy';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useStores';
+import { t } from '../../i18n';
 import { getAffectedNames } from '../../stores/createStorageErrorStore';
 import { spacing } from '../../theme/tokens';
 import { formatPartNames } from '../backup/formatPartNames';
@@ -17,7 +17,6 @@ const Container = styled(Inset)`
 
 /** Displays the most urgent storage error. Only the notice of a corrupt value can be dismissed. */
 export function StorageNotice() {
-  const { t } = useTranslation();
   const { storageErrors, synchronize, dismissCorruptErrors } = useStores();
   const { errors } = useStore(storageErrors);
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import styled, { ThemeProvider, useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useStores } from '../../hooks/useStores';
+import { t } from '../../i18n';
 import { getColor, themes } from '../../theme/colors';
 import { radii, spacing } from '../../theme/tokens';
 import { Button } from './Button';
@@ -25,7 +25,6 @@ const Container = styled(Row)`
 
 /** Displays the current toast, dark in both themes. The topmost screen or sheet renders it. */
 export function ToastView() {
-  const { t } = useTranslation();
   const theme = useTheme();
   const toastStore = useStores().toast;
   const { hideToast } = toastStore;

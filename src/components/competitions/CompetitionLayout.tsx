@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 import { memo, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { getProgress } from '../../data/competitions';
 import { getEvent } from '../../data/events';
 import type { Competition } from '../../domain/competition/types';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/formatText';
 import type { FooterProps } from '../common/Footer';
 import { Inset } from '../common/Layout';
@@ -38,7 +38,6 @@ const TabControl = memo(function TabControl({
   tab,
   onTabChange,
 }: Pick<CompetitionLayoutProps, 'tab' | 'onTabChange'>) {
-  const { t } = useTranslation();
   return (
     <Inset>
       <SegmentedControl
@@ -65,7 +64,6 @@ export function CompetitionLayout({
   children,
   ...footerProps
 }: CompetitionLayoutProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const progress = useMemo(() => getProgress(competition), [competition]);
   const event = getEvent(competition.eventId);
@@ -96,7 +94,7 @@ export function CompetitionLayout({
           onPress: openEditSheet,
         },
       ]),
-    [hasMarks, openEditSheet, openShareSheet, t],
+    [hasMarks, openEditSheet, openShareSheet],
   );
 
   return (

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getProgress } from '../../data/competitions';
 import { getEvent } from '../../data/events';
 import type { Competition } from '../../domain/competition/types';
+import { t } from '../../i18n';
 import { formatDate, formatEventTitle, joinDetails } from '../../i18n/formatText';
 import { IconBadge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
@@ -17,7 +17,6 @@ export const CompetitionRow = memo(function CompetitionRow({
   competition,
   onSelect,
 }: CompetitionRowProps) {
-  const { t } = useTranslation();
   const { id, name, eventId, date, athletes } = competition;
   const event = getEvent(eventId);
   const { latestIndex, nextIndex } = getProgress(competition);

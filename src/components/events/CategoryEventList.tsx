@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listCategoryEvents } from '../../data/eventCategories';
 import { getEvent } from '../../data/events';
 import type { CombinedEvent, EventCategory } from '../../domain/events/types';
 import { useCollection } from '../../hooks/useCollection';
 import { useProfile } from '../../hooks/useProfile';
+import { t } from '../../i18n';
 import { VirtualList } from '../common/VirtualList';
 import { EventRow } from './EventRow';
 import { RecentEventRow } from './RecentEventRow';
@@ -21,7 +21,6 @@ export const CategoryEventList = memo(function CategoryEventList({
   category,
   onSelect,
 }: CategoryEventListProps) {
-  const { t } = useTranslation();
   const sex = useProfile((profile) => profile.sex);
   const recentEventIds = useCollection('recentEventIds');
   const events = listCategoryEvents(category, sex);

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Country } from '../../data/countries';
+import { t } from '../../i18n';
 import { Stack } from '../common/Layout';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
@@ -8,7 +8,6 @@ import { Text } from '../common/Text';
 import { CountryBadge } from './CountryBadge';
 
 export function CountryHeader({ country, onPress }: { country: Country; onPress: () => void }) {
-  const { t } = useTranslation();
   const formatCount = country.nationalEvents.length;
   return (
     <Stack $gap="sm">

@@ -2,10 +2,10 @@ import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { findCountry, type Country } from '../../data/countries';
 import { searchCountries } from '../../data/searchCountries';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { EmptyState } from '../common/EmptyState';
 import { VirtualList } from '../common/VirtualList';
 import { RadioRow } from '../forms/RadioRow';
@@ -25,7 +25,6 @@ export const CountryList = memo(function CountryList({
   onSelect,
   onClear,
 }: CountryListProps) {
-  const { t } = useTranslation();
   const { locale } = useServices();
   const suggestions =
     query === '' ? uniq(compact([selectedCountry, findCountry(locale.getRegionCode())])) : [];

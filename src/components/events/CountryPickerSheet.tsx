@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { nationalCoverage, type Country } from '../../data/countries';
 import { useCloseSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { Fill, Inset } from '../common/Layout';
 import { SearchField } from '../forms/SearchField';
 import { Sheet } from '../sheets/Sheet';
@@ -14,7 +14,6 @@ type CountryPickerSheetProps = {
 };
 
 export function CountryPickerSheet({ selectedCountry, onSelect }: CountryPickerSheetProps) {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const { text, setText, query, clearText } = useSearchQuery();
 

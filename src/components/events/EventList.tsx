@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EVENT_CATEGORIES } from '../../data/eventCategories';
 import type { CombinedEvent, EventCategory } from '../../domain/events/types';
+import { t } from '../../i18n';
 import { ChipGroup } from '../common/ChipGroup';
 import { Fill, Inset } from '../common/Layout';
 import { SearchField } from '../forms/SearchField';
@@ -12,7 +12,6 @@ import { useSearchQuery } from './useSearchQuery';
 
 /** Every event, by category or by search. */
 export function EventList({ onSelect }: { onSelect: (event: CombinedEvent) => void }) {
-  const { t } = useTranslation();
   const [category, setCategory] = useState<EventCategory>('intl');
   const { text, setText, query, clearText } = useSearchQuery();
   const isSearching = query !== '';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { resolveScoringParameters } from '../../data/resolveScoringParameters';
 import { splitIntoDays } from '../../domain/events/splitIntoDays';
 import type { CombinedEvent } from '../../domain/events/types';
+import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { Card } from '../common/Card';
 import { Fill, Row } from '../common/Layout';
@@ -23,7 +23,6 @@ const Name = styled(Text)`
 
 /** Lists the disciplines of `event` in order, with one column per day. */
 export function EventOrderCard({ event }: { event: CombinedEvent }) {
-  const { t } = useTranslation();
   const days = splitIntoDays(event, resolveScoringParameters(event, null));
   return (
     <Columns $gap="sm">

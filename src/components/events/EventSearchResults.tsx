@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { searchEvents } from '../../data/searchEvents';
 import type { CombinedEvent } from '../../domain/events/types';
 import { useProfile } from '../../hooks/useProfile';
+import { t } from '../../i18n';
 import { EmptyState } from '../common/EmptyState';
 import { VirtualList } from '../common/VirtualList';
 import { EventRow } from './EventRow';
@@ -19,7 +19,6 @@ export const EventSearchResults = memo(function EventSearchResults({
   onSelect,
   onClear,
 }: EventSearchResultsProps) {
-  const { t } = useTranslation();
   const sex = useProfile((profile) => profile.sex);
   const { country } = useSelectedCountry();
   const events = searchEvents(query, { sex, countryCode: country?.id });

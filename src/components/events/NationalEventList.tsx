@@ -1,11 +1,11 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { nationalCoverage } from '../../data/countries';
 import type { CombinedEvent } from '../../domain/events/types';
 import { useProfile } from '../../hooks/useProfile';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatEventSex } from '../../i18n/formatEventSex';
 import { joinDetails } from '../../i18n/formatText';
 import { EmptyState } from '../common/EmptyState';
@@ -33,7 +33,6 @@ function formatNationalSubtitle(event: CombinedEvent): string {
 export const NationalEventList = memo(function NationalEventList({
   onSelect,
 }: NationalEventListProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const sex = useProfile((profile) => profile.sex);
   const { country, selectCountry } = useSelectedCountry();

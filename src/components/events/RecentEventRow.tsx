@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import { useDraft } from '../../hooks/useDraft';
+import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/formatText';
 import { formatEventSubtitle } from './describeEvent';
 import { EventRow } from './EventRow';
@@ -8,7 +8,6 @@ import { EventRow } from './EventRow';
 type RecentEventRowProps = { event: CombinedEvent; onSelect: (event: CombinedEvent) => void };
 
 export function RecentEventRow({ event, onSelect }: RecentEventRowProps) {
-  const { t } = useTranslation();
   const { doneCount, remainingRows, total } = useDraft(event).summary;
   const status = t(remainingRows.length > 0 ? 'events.inProgress' : 'events.finished');
   const progress = joinDetails(status, String(total));

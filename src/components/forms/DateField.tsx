@@ -1,10 +1,10 @@
 import { useState, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import type { CalendarDate } from '../../domain/dates';
 import { useServices } from '../../hooks/useServices';
 import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatText';
 import type { DatePickerProps } from '../../services/DatePicker';
 import { Button } from '../common/Button';
@@ -19,7 +19,6 @@ type DateSheetProps = DatePickerProps & {
 };
 
 function DateSheet({ title, PickerView, value, onChange, ...pickerProps }: DateSheetProps) {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const [date, setDate] = useState(value);
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { t } from '../../i18n';
 import { getColor, type ColorName } from '../../theme/colors';
 import { radii } from '../../theme/tokens';
 import { Row, Stack } from '../common/Layout';
@@ -24,7 +24,6 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }) {
-  const { t } = useTranslation();
   const message = error ?? hint;
   return (
     <Stack $gap="sm">

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { t } from '../../i18n';
 import { spacing } from '../../theme/tokens';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -37,7 +37,6 @@ export function PickerButton({
   onClear,
   testID,
 }: PickerFieldProps) {
-  const { t } = useTranslation();
   const hasValue = valueText !== null;
   const text = valueText ?? placeholder ?? '';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { t } from '../../i18n';
 import { spacing } from '../../theme/tokens';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -19,7 +19,6 @@ const Container = styled(FieldBox)`
 `;
 
 export function SearchField({ placeholder, value, onChange, testID }: SearchFieldProps) {
-  const { t } = useTranslation();
   return (
     <Container $borderColor="raised">
       <Icon name="search-outline" color="muted" />

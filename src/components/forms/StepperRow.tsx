@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useAnnounceChange } from '../../hooks/useAnnounceChange';
+import { t } from '../../i18n';
 import { getColor } from '../../theme/colors';
 import { radii } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
@@ -40,7 +40,6 @@ export function StepperRow({
   onChange,
   testID,
 }: StepperRowProps) {
-  const { t } = useTranslation();
   useAnnounceChange(formatValue(value));
   return (
     <ListRow

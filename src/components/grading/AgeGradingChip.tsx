@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../domain/dates';
 import type { CombinedEvent } from '../../domain/events/types';
 import type { AgeGrading } from '../../domain/scoring/ageGrading';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { Chip } from '../common/Chip';
 import { AgeGradingSheet } from './AgeGradingSheet';
 import { useEnableAgeGrading } from './useEnableAgeGrading';
@@ -17,7 +17,6 @@ type AgeGradingChipProps = {
 
 /** Turns age grading on; once on, opens its settings. Hidden unless `event.ageGradable`. */
 export function AgeGradingChip({ event, date, value, onChange }: AgeGradingChipProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const enableAgeGrading = useEnableAgeGrading(onChange);
   if (!event.ageGradable) return null;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { canGradeEvent } from '../../data/editions';
 import type { CombinedEvent } from '../../domain/events/types';
 import type { AgeGrading } from '../../domain/scoring/ageGrading';
 import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { Button } from '../common/Button';
 import { Fill, Row } from '../common/Layout';
 import { Section } from '../common/Section';
@@ -20,7 +20,6 @@ type AgeGradingSheetProps = {
 };
 
 export function AgeGradingSheet({ event, initialValue, onSubmit }: AgeGradingSheetProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const [age, setAge] = useState(initialValue.age);

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { MAX_GRADING_AGE, MIN_GRADING_AGE } from '../../domain/scoring/ageGrading';
+import { t } from '../../i18n';
 import { NumberSheet } from '../keypad/NumberSheet';
 
 type AgeSheetProps = { initialAge: number | null; onSubmit: (age: number) => void };
 
 export function AgeSheet({ initialAge, onSubmit }: AgeSheetProps) {
-  const { t } = useTranslation();
   return (
     <NumberSheet
       title={t('grading.age')}

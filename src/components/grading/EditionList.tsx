@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { editions, findUngradableDisciplines } from '../../data/editions';
 import type { CombinedEvent } from '../../domain/events/types';
 import type { Edition } from '../../domain/scoring/ageGrading';
+import { t } from '../../i18n';
 import { ListCard } from '../common/ListCard';
 import { RadioRow } from '../forms/RadioRow';
 
@@ -13,7 +13,6 @@ type EditionListProps = {
 };
 
 export function EditionList({ value, onChange, usage }: EditionListProps) {
-  const { t } = useTranslation();
   const descriptions: Record<string, string> = t('grading.editions', { returnObjects: true });
 
   function findDisabledReason({ id: editionId }: Edition): string | undefined {

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { countDaysUntil } from '../../domain/dates';
+import { t } from '../../i18n';
 import { formatCountdown } from '../records/schedule/formatCountdown';
 import { useSchedule } from '../records/schedule/useSchedule';
 import { HomeTile } from './HomeTile';
 
 export function RecordsTile() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { upcoming, today } = useSchedule();
   const [next] = upcoming;

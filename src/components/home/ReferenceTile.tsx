@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { HomeTile } from './HomeTile';
 
 export function ReferenceTile() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <HomeTile

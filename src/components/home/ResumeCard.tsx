@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import maxBy from 'lodash/maxBy';
-import { useTranslation } from 'react-i18next';
 import { getEvent } from '../../data/events';
 import { scoreScorecard } from '../../data/scorecards';
 import { formatMark } from '../../domain/marks/formatMark';
@@ -9,7 +8,7 @@ import { findRequirement } from '../../domain/scorecard/findRequirement';
 import type { ScorecardSummary } from '../../domain/scorecard/summarizeScorecard';
 import type { Draft } from '../../domain/scorecard/types';
 import { useCollectionSelector } from '../../hooks/useCollection';
-import { t as translate } from '../../i18n';
+import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { joinDetails } from '../../i18n/formatText';
 import { ProgressBar } from '../calculator/ProgressBar';
@@ -24,14 +23,14 @@ function findLatestDraft(drafts: Record<string, Draft>): Draft | undefined {
 
 function describeNextStep(draft: Draft, summary: ScorecardSummary): string {
   const [nextRow] = summary.remainingRows;
-  if (!nextRow) return translate('home.review');
+  if (!nextRow) return t('home.review');
 
   const requirement = findRequirement(draft, summary, getEvent(draft.eventId).sex);
   const { kind } = nextRow.parameters.discipline;
   return joinDetails(
-    translate('home.next', { discipline: formatRowName(nextRow.parameters) }),
+    t('home.next', { discipline: formatRowName(nextRow.parameters) }),
     requirement?.outcome.kind === 'mark' &&
-      translate('home.required', {
+      t('home.required', {
         mark: formatMark(requirement.outcome.mark, kind, requirement.isHandTimed),
         targetTotal: requirement.targetTotal,
       }),
@@ -40,7 +39,6 @@ function describeNextStep(draft: Draft, summary: ScorecardSummary): string {
 
 /** Opens the most recently changed draft that has a mark; renders nothing if there is none. */
 export function ResumeCard() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const draft = useCollectionSelector('drafts', findLatestDraft);
   if (!draft) return null;

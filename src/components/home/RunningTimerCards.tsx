@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isRunning } from '../../domain/timers/checkpoint';
 import { formatElapsedTime, formatRemainingTime } from '../../domain/timers/duration';
 import type { Checkpoint, IntervalRun, StopwatchLane } from '../../domain/timers/types';
 import { useCollection } from '../../hooks/useCollection';
+import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/formatText';
 import { IconBadge } from '../common/Badge';
 import { ListCard } from '../common/ListCard';
@@ -45,7 +45,6 @@ function TimerCard({
 }
 
 function StopwatchCard({ lane, isDual }: { lane: StopwatchLane; isDual: boolean }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { laneNumber, checkpoint } = lane;
   return (
@@ -65,7 +64,6 @@ function StopwatchCard({ lane, isDual }: { lane: StopwatchLane; isDual: boolean 
 }
 
 function IntervalRunCard({ run }: { run: IntervalRun }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const phase = usePhase(run);
   if (!phase) return null;

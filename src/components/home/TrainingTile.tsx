@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { findMainScheduledSession } from '../../domain/training/schedule';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 import { useScheduledSessions } from '../training/schedule/useScheduledSessions';
 import { HomeTile } from './HomeTile';
 
 export function TrainingTile() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const mainSession = findMainScheduledSession(useScheduledSessions(useToday()));
   const status = mainSession?.scheduledSession.completion ? 'done' : 'today';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCloseSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { Text } from '../common/Text';
 import { Sheet } from '../sheets/Sheet';
 import { InputReadout } from './InputReadout';
@@ -40,7 +40,6 @@ export function DigitInputSheet({
   onClear,
   children,
 }: DigitInputSheetProps) {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const { text, ...input } = useDigitInput(initialDigits, maxDigitCount);
   const [rejection, setRejection] = useState<{ text: string; error: string } | null>(null);

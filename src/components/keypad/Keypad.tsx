@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { t } from '../../i18n';
 import { getColor } from '../../theme/colors';
 import { Icon } from '../common/Icon';
 import { Fill } from '../common/Layout';
@@ -68,7 +68,6 @@ export function Keypad({
   sideKey,
   onHide,
 }: KeypadProps) {
-  const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
 
   return (

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { DigitInputSheet, type ParsedDigits } from './DigitInputSheet';
 
 type NumberSheetProps = {
@@ -15,7 +15,6 @@ type NumberSheetProps = {
 
 /** Asks for an integer with the app's keypad. The first digit replaces `initialValue`. */
 export function NumberSheet({ hint, initialValue, min, max, ...sheetProps }: NumberSheetProps) {
-  const { t } = useTranslation();
   const rangeMessage = t('common.validation.range', { min, max });
 
   function parseDigits(digits: string): ParsedDigits {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { Discipline } from '../../domain/events/types';
 import { formatHundredths } from '../../domain/marks/formatMark';
@@ -17,6 +16,7 @@ import {
 import type { MeasuredEntry } from '../../domain/marks/types';
 import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
 import { useCloseSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatRangeWarning } from '../../i18n/formatRangeWarning';
 import { joinDetails } from '../../i18n/formatText';
 import { spacing } from '../../theme/tokens';
@@ -50,7 +50,6 @@ export function ImperialSheet({
   initialEntry,
   onSubmit,
 }: ImperialSheetProps) {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const [input, setInput] = useState(() => createImperialInput(discipline, initialEntry));
   const entry = parseImperialInput(input, discipline, initialEntry);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Discipline } from '../../domain/events/types';
 import { formatMark } from '../../domain/marks/formatMark';
 import { findImperialText } from '../../domain/marks/imperial';
@@ -6,6 +5,7 @@ import type { MeasuredEntry } from '../../domain/marks/types';
 import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
 import { useProfile } from '../../hooks/useProfile';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatRangeWarning } from '../../i18n/formatRangeWarning';
 import { joinDetails } from '../../i18n/formatText';
 import type { FieldProps } from '../forms/Field';
@@ -31,7 +31,6 @@ export function MarkField({
   onChange,
   ...fieldProps
 }: MarkFieldProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const units = useProfile((profile) => profile.units);
 

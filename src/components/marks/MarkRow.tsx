@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { previewEntry } from '../../domain/marks/entryState';
 import { formatEntry } from '../../domain/marks/formatMark';
 import { isMeasured, type MarkEntry } from '../../domain/marks/types';
 import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
 import { useRowInput, type EntryStore } from '../../hooks/useMarkEntry';
+import { t } from '../../i18n';
 import { formatRangeWarning } from '../../i18n/formatRangeWarning';
 import { BLANK_TEXT, joinDetails } from '../../i18n/formatText';
 import type { ColorName } from '../../theme/colors';
@@ -83,7 +83,6 @@ export function MarkRow({
   accessory,
   onPress,
 }: MarkRowProps) {
-  const { t } = useTranslation();
   const { isActive, input } = useRowInput(entryStore, index);
   const rowRef = useActiveRowRef(isActive);
   const { discipline } = parameters;

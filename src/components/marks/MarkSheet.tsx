@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import type { Discipline } from '../../domain/events/types';
 import { previewEntry } from '../../domain/marks/entryState';
@@ -8,6 +7,7 @@ import { isMeasured, type MeasuredEntry } from '../../domain/marks/types';
 import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
 import { useMarkEntry, useRowInput } from '../../hooks/useMarkEntry';
 import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatRangeWarning } from '../../i18n/formatRangeWarning';
 import { InputReadout } from '../keypad/InputReadout';
 import { MarkKeypad } from '../keypad/MarkKeypad';
@@ -34,7 +34,6 @@ export function MarkSheet({
   initialEntry,
   onSubmit,
 }: MarkSheetProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const [entry, setEntry] = useState(initialEntry);

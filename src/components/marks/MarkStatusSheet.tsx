@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { MARK_STATUSES, type MarkEntry } from '../../domain/marks/types';
+import { t } from '../../i18n';
 import { MenuSheet, type MenuItem } from '../sheets/MenuSheet';
 
 const STATUS_ICONS = {
@@ -19,7 +19,6 @@ type MarkStatusSheetProps = {
 };
 
 export function MarkStatusSheet({ title, hasEntry, extraItem, onSelect }: MarkStatusSheetProps) {
-  const { t } = useTranslation();
   return (
     <MenuSheet
       title={title}

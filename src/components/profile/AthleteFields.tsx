@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { calculateAge } from '../../domain/dates';
 import { SEXES } from '../../domain/events/types';
 import { UNIT_SYSTEMS } from '../../domain/profile';
 import { useCollection } from '../../hooks/useCollection';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 import { DateField } from '../forms/DateField';
 import { SegmentedField } from '../forms/SegmentedField';
 import { useSetDateOfBirth } from './useSetDateOfBirth';
 
 /** The profile fields that onboarding asks for. */
 export function AthleteFields() {
-  const { t } = useTranslation();
   const { sex, units, dateOfBirth } = useCollection('profile');
   const updateProfile = useUpdateProfile();
   const setDateOfBirth = useSetDateOfBirth();

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { getEdition } from '../../data/editions';
 import { getEvent } from '../../data/events';
 import { getMainEventId, THEME_SETTINGS } from '../../domain/profile';
 import { useCollection } from '../../hooks/useCollection';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatEventTitle } from '../../i18n/formatText';
 import { ListCard } from '../common/ListCard';
 import { EventPickerSheet } from '../events/EventPickerSheet';
@@ -15,7 +15,6 @@ import { EditionList } from '../grading/EditionList';
 import { Sheet } from '../sheets/Sheet';
 
 function DefaultEditionSheet() {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const editionId = useProfile((profile) => profile.defaultEditionId);
   const updateProfile = useUpdateProfile();
@@ -31,7 +30,6 @@ function DefaultEditionSheet() {
 }
 
 export function PreferenceFields() {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const profile = useCollection('profile');
   const updateProfile = useUpdateProfile();

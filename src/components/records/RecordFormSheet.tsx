@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Identified } from '../../domain/lists';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { CollectionStore } from '../../stores/createCollectionStore';
 import { FormSheet } from '../sheets/FormSheet';
 import type { RecordTab } from './RecordListScreen';
@@ -29,7 +29,6 @@ export function RecordFormSheet<T extends Identified, Output>({
   onSave,
   ...formProps
 }: RecordFormSheetProps<T, Output>) {
-  const { t } = useTranslation();
   const { createId } = useServices();
   const { saveRecord, deleteRecord } = useRecordActions(store);
 

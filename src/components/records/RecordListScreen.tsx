@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Identified } from '../../domain/lists';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { EmptyState } from '../common/EmptyState';
 import { Fill, Inset } from '../common/Layout';
 import { Screen } from '../common/Screen';
@@ -46,7 +46,6 @@ export function RecordListScreen<T extends Identified>({
   emptyState,
   ...listProps
 }: RecordListScreenProps<T>) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const addAction = { label: t(`records.${tab}.add`), onPress: () => openSheet(addSheet) };
 

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import type { CombinedEvent } from '../../domain/events/types';
+import { t } from '../../i18n';
 import { formatEventDivision } from '../../i18n/formatText';
 import { Button } from '../common/Button';
 import { Fill, Row, Stack } from '../common/Layout';
 import { Text } from '../common/Text';
 import { EventOrderCard } from '../events/EventOrderCard';
 
-export function EventOrderSection({ event }: { event: CombinedEvent }) {
-  const { t } = useTranslation();
+export const EventOrderSection = memo(function EventOrderSection({
+  event,
+}: {
+  event: CombinedEvent;
+}) {
   const navigation = useNavigation();
   return (
     <Stack testID={`order-${event.id}`} $gap="sm">
@@ -34,4 +38,4 @@ export function EventOrderSection({ event }: { event: CombinedEvent }) {
       <EventOrderCard event={event} />
     </Stack>
   );
-}
+});

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { INDOOR_HURDLES_ID } from '../../data/reference';
 import type { HurdleSpecification } from '../../domain/events/equipment';
 import { useProfile } from '../../hooks/useProfile';
+import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/formatText';
 import { Card } from '../common/Card';
 import { StatRow } from '../common/StatRow';
@@ -13,7 +13,6 @@ import { RaceHeading } from './RaceHeading';
 const DIMENSION_NAMES = ['startOffset', 'spacing', 'finishOffset'] as const;
 
 export function HurdleCard({ race }: { race: HurdleSpecification }) {
-  const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
   const { distanceM, hurdleCount, startOffsetM, hurdleSpacingM, finishOffsetM } = race;
   const dimensions = {

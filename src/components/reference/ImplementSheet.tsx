@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { getDiscipline } from '../../data/disciplines';
 import { findEquipment } from '../../data/equipment';
 import type { EquipmentAge } from '../../domain/events/equipment';
 import { SEXES, type DisciplineId, type Sex } from '../../domain/events/types';
 import { REFERENCE_AGES, type ReferenceGroup } from '../../domain/reference/referenceGroup';
 import { useProfile } from '../../hooks/useProfile';
+import { t } from '../../i18n';
 import { formatEquipment } from '../../i18n/formatEquipment';
 import { BLANK_TEXT } from '../../i18n/formatText';
 import { ListCard } from '../common/ListCard';
@@ -16,7 +16,6 @@ type ImplementSheetProps = { disciplineId: DisciplineId; selectedGroup: Referenc
 
 /** A table of one implement's weight for both sexes and every age group. */
 export function ImplementSheet({ disciplineId, selectedGroup }: ImplementSheetProps) {
-  const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
 
   function formatCell(sex: Sex, age: EquipmentAge): string {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/useProfile';
+import { t } from '../../i18n';
 import { formatHurdleHeight } from '../../i18n/formatEquipment';
 import { Fill, Row, Stack } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -7,7 +7,6 @@ import { Text } from '../common/Text';
 type RaceHeadingProps = { title: string; subtitle: string; heightM: number };
 
 export function RaceHeading({ title, subtitle, heightM }: RaceHeadingProps) {
-  const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
   return (
     <Row $gap="md" accessible>

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { SEXES } from '../../domain/events/types';
+import { t } from '../../i18n';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { useReferenceGroup } from './ReferenceGroupProvider';
 
 export function SexControl() {
-  const { t } = useTranslation();
   const { group, setGroup } = useReferenceGroup();
   return (
     <SegmentedControl

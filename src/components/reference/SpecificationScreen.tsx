@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { REFERENCE_AGES } from '../../domain/reference/referenceGroup';
+import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/formatText';
 import { ChipGroup } from '../common/ChipGroup';
 import { Inset } from '../common/Layout';
@@ -13,7 +13,6 @@ import { SexControl } from './SexControl';
 
 /** A screen whose `children` scroll below the sex and age group controls. */
 export function SpecificationScreen({ title, children }: { title: string; children: ReactNode }) {
-  const { t } = useTranslation();
   const isFocused = useIsFocused();
   const { group, isOwnGroup, setGroup } = useReferenceGroup();
   const { sex } = group;

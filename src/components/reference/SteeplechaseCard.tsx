@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import type { SteeplechaseSpecification } from '../../domain/events/equipment';
+import { t } from '../../i18n';
 import { Card } from '../common/Card';
 import { RaceHeading } from './RaceHeading';
 
 export function SteeplechaseCard({ race }: { race: SteeplechaseSpecification }) {
-  const { t } = useTranslation();
   const { distanceM, heightM, hurdleCount, waterJumpCount } = race;
   return (
     <Card testID={`steeplechase-${distanceM}`}>

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { UltraweightSpecification } from '../../domain/events/equipment';
 import { KILOGRAMS_PER_POUND } from '../../domain/units';
+import { t } from '../../i18n';
 import { ListCard } from '../common/ListCard';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
@@ -8,7 +8,6 @@ import { TableRow } from '../common/TableRow';
 
 /** Ultraweights are named by their weight in pounds, so every profile displays both units. */
 export function UltraweightSection({ ultraweights }: { ultraweights: UltraweightSpecification }) {
-  const { t } = useTranslation();
   return (
     <Section title={t('reference.implements.ultraweights')}>
       {!ultraweights.isConfirmed && <Notice message={t('reference.implements.unconfirmed')} />}

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { scoreScorecard } from '../../data/scorecards';
 import type { ResultSet } from '../../domain/scorecard/types';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatDate, joinDetails } from '../../i18n/formatText';
 import { Fill, Row } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
@@ -12,7 +12,6 @@ import { SetMenuSheet } from './SetMenuSheet';
 type ResultSetRowProps = { resultSet: ResultSet; isLoaded: boolean; onLoad: () => void };
 
 export function ResultSetRow({ resultSet, isLoaded, onLoad }: ResultSetRowProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { total, doneCount, rows } = scoreScorecard(resultSet);
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import {
   extractScorecard,
@@ -9,6 +8,7 @@ import type { Draft, ResultSet } from '../../domain/scorecard/types';
 import { useDraft } from '../../hooks/useDraft';
 import { useResultSets } from '../../hooks/useResultSets';
 import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { EmptyState } from '../common/EmptyState';
 import { ListCard } from '../common/ListCard';
 import { MenuSheet } from '../sheets/MenuSheet';
@@ -22,7 +22,6 @@ type ResultSetsSheetProps = {
 };
 
 export function ResultSetsSheet({ event, onLoad }: ResultSetsSheetProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const { draft } = useDraft(event);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import { upsertRecord } from '../../domain/lists';
 import { findSetToOverwrite, MAX_RESULT_SETS_PER_EVENT } from '../../domain/scorecard/resultSets';
@@ -9,6 +8,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useServices } from '../../hooks/useServices';
 import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
 import { useShowToast } from '../../hooks/useShowToast';
+import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatText';
 import { ListCard } from '../common/ListCard';
 import { SwitchRow } from '../forms/SwitchRow';
@@ -19,7 +19,6 @@ type SaveSetSheetProps = { event: CombinedEvent; onSave?: (savedSet: ResultSet) 
 
 /** Saves the draft as a result set, or updates the set that it was loaded from. */
 export function SaveSetSheet({ event, onSave }: SaveSetSheetProps) {
-  const { t } = useTranslation();
   const { clock, createId } = useServices();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { scoreScorecard, setScorecardDate } from '../../data/scorecards';
 import { extractScorecard } from '../../domain/scorecard/resultSets';
 import type { Scorecard } from '../../domain/scorecard/types';
 import { useProfile } from '../../hooks/useProfile';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { t } from '../../i18n';
 import { formatAgeGrading, joinDetails } from '../../i18n/formatText';
 import { DateField } from '../forms/DateField';
 import { createRequiredTextSchema, MAX_NAME_LENGTH } from '../forms/formSchemas';
@@ -31,7 +31,6 @@ export function SetFormSheet({
   onSubmit,
   children,
 }: SetFormSheetProps) {
-  const { t } = useTranslation();
   const dateOfBirth = useProfile((profile) => profile.dateOfBirth);
   const form = useSchemaForm(formSchema, { name: initialName, date: scorecard.date });
   const datedScorecard = setScorecardDate(

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { getEvent } from '../../data/events';
 import { setScorecardDate } from '../../data/scorecards';
 import { removeRecord } from '../../domain/lists';
@@ -11,6 +10,7 @@ import { useRecordActions } from '../../hooks/useRecordActions';
 import { useServices } from '../../hooks/useServices';
 import { useShare } from '../../hooks/useShare';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatText';
 import { useAddSetToRecords } from '../records/history/useAddSetToRecords';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
@@ -21,7 +21,6 @@ import { SetFormSheet } from './SetFormSheet';
 type SetMenuSheetProps = { resultSet: ResultSet; onLoad: () => void };
 
 export function SetMenuSheet({ resultSet, onLoad }: SetMenuSheetProps) {
-  const { t } = useTranslation();
   const { clock } = useServices();
   const openSheet = useOpenSheet();
   const { shareText } = useShare();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Venue } from '../../domain/events/types';
 import { formatTime } from '../../domain/marks/formatMark';
 import {
@@ -9,6 +8,7 @@ import {
   SPLIT_INTERVALS_M,
   type Race,
 } from '../../domain/scoring/splits';
+import { t } from '../../i18n';
 import { Card } from '../common/Card';
 import { ListCard } from '../common/ListCard';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -17,7 +17,6 @@ import { TableHeader, TableRow } from '../common/TableRow';
 
 /** The pace and even splits of `race`. */
 export function RacePlan({ race, venue }: { race: Race; venue: Venue }) {
-  const { t } = useTranslation();
   const lapDistanceM = LAP_DISTANCES_M[venue];
   const [intervalM, setIntervalM] = useState(lapDistanceM);
 

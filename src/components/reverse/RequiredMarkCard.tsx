@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useAnnounceChange } from '../../hooks/useAnnounceChange';
+import { t } from '../../i18n';
 import { TouchableCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
@@ -30,7 +30,6 @@ export function RequiredMarkCard({
   isEditing,
   onPress,
 }: RequiredMarkCardProps) {
-  const { t } = useTranslation();
   useAnnounceChange(markText ?? '');
   const displayedMark = markText ?? '0.00';
   return (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import { formatMark } from '../../domain/marks/formatMark';
 import { createRequiredEntry } from '../../domain/marks/imperial';
@@ -11,6 +10,7 @@ import {
 import { isBeyondWorldRecord } from '../../domain/scoring/worldRecord';
 import { useProfile } from '../../hooks/useProfile';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatRangeWarning } from '../../i18n/formatRangeWarning';
 import { joinDetails } from '../../i18n/formatText';
 import { describeRow } from '../calculator/describeRow';
@@ -35,7 +35,6 @@ export function ReverseResult({
   isHandTimed,
   ...cardProps
 }: ReverseResultProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const units = useProfile((profile) => profile.units);
   const points = Number(cardProps.pointsText);

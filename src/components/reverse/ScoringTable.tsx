@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 import { formatDelta, formatMark } from '../../domain/marks/formatMark';
@@ -7,6 +7,7 @@ import type { Mark } from '../../domain/marks/types';
 import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
 import { buildScoringTable, type ScoringTableRow } from '../../domain/scoring/scoringTable';
 import { useProfile } from '../../hooks/useProfile';
+import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { Inset } from '../common/Layout';
 import { ListCard } from '../common/ListCard';
@@ -21,7 +22,6 @@ const LEADING_ROW_COUNT = 5;
 type ScoringTableProps = { centerMark: Mark; parameters: ScoringParameters; isHandTimed: boolean };
 
 function ScoringHeader({ parameters }: ScoringTableProps) {
-  const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
   const hasImperialColumn = units === 'imperial' && parameters.discipline.kind !== 'track';
   return (
@@ -36,7 +36,7 @@ function ScoringHeader({ parameters }: ScoringTableProps) {
   );
 }
 
-function ScoringRow({
+const ScoringRow = memo(function ScoringRow({
   mark,
   points,
   centerMark,
@@ -62,7 +62,7 @@ function ScoringRow({
       ]}
     />
   );
-}
+});
 
 export function ScoringTablePreview(props: ScoringTableProps) {
   const rows = buildScoringTable(
@@ -86,7 +86,6 @@ const SheetRow = styled(Inset)<{ $isResult: boolean }>`
 `;
 
 export function ScoringTableSheet(props: ScoringTableProps) {
-  const { t } = useTranslation();
   const rows = buildScoringTable(
     props.centerMark,
     SHEET_RADIUS,
@@ -119,7 +118,7 @@ export function ScoringTableSheet(props: ScoringTableProps) {
         })}
         initialScrollIndex={Math.max(0, resultIndex - LEADING_ROW_COUNT)}
         initialNumToRender={16}
-        windowSize={3}
+        windowSize={2}
       />
     </Sheet>
   );

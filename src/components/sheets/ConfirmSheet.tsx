@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useCloseSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { Sheet } from './Sheet';
@@ -21,7 +21,6 @@ export function ConfirmSheet({
   isDestructive = true,
   onConfirm,
 }: ConfirmSheetProps) {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
 
   function handleConfirm() {

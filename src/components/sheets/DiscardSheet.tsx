@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before unsaved form input is discarded. */
 export function DiscardSheet({ onDiscard }: { onDiscard: () => void }) {
-  const { t } = useTranslation();
   return (
     <ConfirmSheet
       title={t('common.discard.title')}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { Button } from '../common/Button';
 import { Fill, Row, Stack } from '../common/Layout';
 import { DiscardSheet } from './DiscardSheet';
@@ -29,7 +29,6 @@ export function FormSheet<Output>({
   onDelete,
   children,
 }: FormSheetProps<Output>) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
 

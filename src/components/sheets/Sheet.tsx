@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import styled from 'styled-components/native';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { SheetContext, useCloseSheet, useTopSheetId } from '../../hooks/useSheet';
 import { useStores } from '../../hooks/useStores';
+import { t } from '../../i18n';
 import { getColor } from '../../theme/colors';
 import { radii, spacing } from '../../theme/tokens';
 import { Footer, type FooterProps } from '../common/Footer';
@@ -63,7 +63,6 @@ export function Sheet({
   keypad,
   children,
 }: SheetProps) {
-  const { t } = useTranslation();
   const { id, isOpen } = useRequiredContext(SheetContext, 'SheetContext');
   const { removeSheet } = useStores().sheets;
   const isTopmost = useTopSheetId() === id;

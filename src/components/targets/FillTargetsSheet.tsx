@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { scoreScorecard } from '../../data/scorecards';
 import type { CombinedEvent } from '../../domain/events/types';
 import { hasEntries, hasTargets } from '../../domain/scorecard/editScorecard';
@@ -6,6 +5,7 @@ import { distributeTargetTotal } from '../../domain/scorecard/fillTargets';
 import { useDraft } from '../../hooks/useDraft';
 import { useResultSets } from '../../hooks/useResultSets';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatDate, joinDetails } from '../../i18n/formatText';
 import { useBestTargetItems } from '../records/bests/useBestTargetItems';
 import { MenuSheet, type MenuItem } from '../sheets/MenuSheet';
@@ -14,7 +14,6 @@ import { useCopyToTargets } from './useCopyToTargets';
 import { useReplaceTargets } from './useReplaceTargets';
 
 export function FillTargetsSheet({ event }: { event: CombinedEvent }) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { draft, summary, rowParameters } = useDraft(event);
   const replaceTargets = useReplaceTargets(event);

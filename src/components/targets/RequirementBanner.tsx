@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { CombinedEvent } from '../../domain/events/types';
 import { formatMark, formatTime } from '../../domain/marks/formatMark';
@@ -12,6 +11,7 @@ import { isBeyondWorldRecord } from '../../domain/scoring/worldRecord';
 import { useDraft } from '../../hooks/useDraft';
 import { useProfile } from '../../hooks/useProfile';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { joinDetails } from '../../i18n/formatText';
 import { radii, spacing } from '../../theme/tokens';
@@ -42,7 +42,6 @@ const Banner = styled(Card)`
 type MarkBannerProps = { event: CombinedEvent; requirement: Requirement; mark: Mark };
 
 function MarkBanner({ event, requirement, mark }: MarkBannerProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const units = useProfile((profile) => profile.units);
   const { parameters, isHandTimed, points, targetTotal } = requirement;
@@ -112,7 +111,6 @@ export const RequirementBanner = memo(function RequirementBanner({
 }: {
   event: CombinedEvent;
 }) {
-  const { t } = useTranslation();
   const { draft, summary } = useDraft(event);
   const requirement = findRequirement(draft, summary, event.sex);
   if (!requirement) return null;

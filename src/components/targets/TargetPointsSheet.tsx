@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Mark } from '../../domain/marks/types';
 import {
   findRequiredMark,
@@ -6,6 +5,7 @@ import {
   MAX_REALISTIC_POINTS,
 } from '../../domain/scoring/findRequiredMark';
 import type { ScoringParameters } from '../../domain/scoring/scoreMark';
+import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { NumberSheet } from '../keypad/NumberSheet';
 
@@ -13,7 +13,6 @@ type TargetPointsSheetProps = { parameters: ScoringParameters; onSubmit: (mark: 
 
 /** Asks for a row's target in points, and submits the mark that reaches them. */
 export function TargetPointsSheet({ parameters, onSubmit }: TargetPointsSheetProps) {
-  const { t } = useTranslation();
   const { minPoints, maxPoints } = getPointsRange(parameters);
 
   function submitPoints(points: number) {

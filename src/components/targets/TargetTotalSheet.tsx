@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy';
-import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import { getPointsRange } from '../../domain/scoring/findRequiredMark';
 import { useDraft } from '../../hooks/useDraft';
+import { t } from '../../i18n';
 import { NumberSheet } from '../keypad/NumberSheet';
 
 const MAX_POINTS_PER_ROW = 2000;
@@ -16,7 +16,6 @@ type TargetTotalSheetProps = {
 
 /** Accepts only a total that the event's tables can reach. */
 export function TargetTotalSheet({ event, ...sheetProps }: TargetTotalSheetProps) {
-  const { t } = useTranslation();
   const { summary, rowParameters } = useDraft(event);
   return (
     <NumberSheet

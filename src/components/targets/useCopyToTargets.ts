@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../domain/events/types';
 import { convertEntriesToTargets } from '../../domain/scorecard/fillTargets';
 import type { Entries } from '../../domain/scoring/scoreEntries';
 import { useDraft } from '../../hooks/useDraft';
+import { t } from '../../i18n';
 import { useReplaceTargets } from './useReplaceTargets';
 
 /** Returns a function that makes `entries` the draft's targets. Other rows keep their target. */
 export function useCopyToTargets(event: CombinedEvent) {
-  const { t } = useTranslation();
   const { draft, rowParameters } = useDraft(event);
   const replaceTargets = useReplaceTargets(event);
 

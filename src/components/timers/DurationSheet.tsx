@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   formatDuration,
   formatDurationDigits,
@@ -6,6 +5,7 @@ import {
   parseDurationDigits,
 } from '../../domain/timers/duration';
 import { useCloseSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { DigitInputSheet, type ParsedDigits } from '../keypad/DigitInputSheet';
@@ -37,7 +37,6 @@ export function DurationSheet({
   onSubmit,
   onClear,
 }: DurationSheetProps) {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const isInRange = (durationS: number) => durationS >= min && durationS <= max;
 

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { t } from '../../i18n';
 import type { HeaderAction } from '../common/ScreenHeader';
 
 /** Returns a header button that toggles the profile's voice setting. */
 export function useVoiceAction(): HeaderAction {
-  const { t } = useTranslation();
   const isVoiceOn = useProfile((profile) => profile.isVoiceOn);
   const updateProfile = useUpdateProfile();
   return {

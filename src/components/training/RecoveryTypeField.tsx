@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { RECOVERY_TYPES, type RecoveryType } from '../../domain/training/types';
+import { t } from '../../i18n';
 import { SegmentedField } from '../forms/SegmentedField';
 
 type RecoveryTypeFieldProps = {
@@ -8,7 +8,6 @@ type RecoveryTypeFieldProps = {
 };
 
 export function RecoveryTypeField({ value = 'rest', onChange }: RecoveryTypeFieldProps) {
-  const { t } = useTranslation();
   return (
     <SegmentedField
       label={t('training.fields.recoveryType')}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import type { ColorName } from '../../theme/colors';
 import { IconBadge } from '../common/Badge';
 import { TouchableCard } from '../common/Card';
@@ -33,7 +33,6 @@ function ToolCard({ icon, color, title, description, ...touchableProps }: ToolCa
 }
 
 export function ToolList() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <ScrollContent>

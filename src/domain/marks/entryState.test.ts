@@ -59,7 +59,7 @@ test('deleting a stray digit keeps the committed mark', () => {
 });
 
 test('deleting every character of a committed mark clears the row', () => {
-  expect(applyKeys('⌫⌫⌫⌫⌫', createRows(['100m'], { mark: 1050 })).firstMark).toBeUndefined();
+  expect(applyKeys('⌫⌫⌫⌫⌫⏎', createRows(['100m'], { mark: 1050 })).firstMark).toBeUndefined();
 });
 
 test('a digit after the last row changes nothing', () => {

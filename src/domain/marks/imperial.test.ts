@@ -1,4 +1,11 @@
-import { convertInchesToMark, convertMarkToInches, formatInches } from './imperial';
+import fc from 'fast-check';
+import { disciplines } from '../../data/disciplines';
+import {
+  convertInchesToMark,
+  convertMarkToInches,
+  createRequiredEntry,
+  formatInches,
+} from './imperial';
 
 test.each([
   [23 * 12, 701],
@@ -15,4 +22,19 @@ test.each([
   ['javelin', 9848, '323′ 1″'],
 ])('converts %s %d to %s', (disciplineId, mark, expected) => {
   expect(formatInches(convertMarkToInches(mark, disciplineId))).toBe(expected);
+});
+
+test('a required mark in feet and inches is never shorter than the metric mark', () => {
+  const fieldDisciplines = disciplines.filter(({ kind }) => kind !== 'track');
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...fieldDisciplines),
+      fc.integer({ min: 1, max: 9900 }),
+      (discipline, mark) => {
+        const { enteredInches } = createRequiredEntry(mark, discipline, 'imperial');
+
+        expect(convertInchesToMark(enteredInches)).toBeGreaterThanOrEqual(mark);
+      },
+    ),
+  );
 });

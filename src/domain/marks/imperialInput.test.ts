@@ -35,5 +35,7 @@ test('Backspace in empty inches deletes from the feet', () => {
 });
 
 test('12 or more inches after feet are invalid', () => {
-  expect(parseImperialInput(typeDigits('long-jump', '2312'))).toBeNull();
+  expect(
+    parseImperialInput(typeDigits('long-jump', '2312'), getDiscipline('long-jump')),
+  ).toBeNull();
 });

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Screen } from '../../components/common/Screen';
 import { EventList } from '../../components/events/EventList';
 import type { CombinedEvent } from '../../domain/events/types';
+import { t } from '../../i18n';
 
 export function CalculatorListScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   function openCalculator({ id }: CombinedEvent) {

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CalculatorMenuSheet } from '../../components/calculator/CalculatorMenuSheet';
 import { ScorecardControls } from '../../components/calculator/ScorecardControls';
 import { ScorecardKeypad } from '../../components/calculator/ScorecardKeypad';
@@ -18,10 +17,10 @@ import { getEvent } from '../../data/events';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useRecentEvent } from '../../hooks/useRecentEvent';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatEventDivision } from '../../i18n/formatText';
 
 export function CalculatorScreen({ route }: StaticScreenProps<{ eventId: string }>) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const isShortScreen = useIsShortScreen();
   const event = getEvent(route.params.eventId);
@@ -55,7 +54,7 @@ export function CalculatorScreen({ route }: StaticScreenProps<{ eventId: string 
         },
       },
     ];
-  }, [commitInput, event, openSheet, selectMode, t]);
+  }, [commitInput, event, openSheet, selectMode]);
 
   return (
     <Screen

@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import partition from 'lodash/partition';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -13,13 +12,13 @@ import { getEvent } from '../../data/events';
 import { sortCompetitions } from '../../domain/competition/editCompetition';
 import type { Competition } from '../../domain/competition/types';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { formatEventTitle } from '../../i18n/formatText';
 
 /** `eventId` lists that event's competitions first, and is the event of a new competition. */
 type CompetitionListScreenProps = StaticScreenProps<{ eventId: string } | undefined>;
 
 export function CompetitionListScreen({ route }: CompetitionListScreenProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const eventId = route.params?.eventId;

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { IconBadge } from '../../components/common/Badge';
 import { Row } from '../../components/common/Layout';
@@ -15,6 +14,7 @@ import { ResumeCard } from '../../components/home/ResumeCard';
 import { RunningTimerCards } from '../../components/home/RunningTimerCards';
 import { TimersTile } from '../../components/home/TimersTile';
 import { TrainingTile } from '../../components/home/TrainingTile';
+import { t } from '../../i18n';
 import { spacing } from '../../theme/tokens';
 
 const Header = styled(Row)`
@@ -22,7 +22,6 @@ const Header = styled(Row)`
 `;
 
 export function HomeScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (

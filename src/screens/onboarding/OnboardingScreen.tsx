@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Button } from '../../components/common/Button';
 import { Icon } from '../../components/common/Icon';
@@ -9,6 +8,7 @@ import { Text } from '../../components/common/Text';
 import { AthleteFields } from '../../components/profile/AthleteFields';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useUpdateProfile } from '../../hooks/useProfile';
+import { t } from '../../i18n';
 import { spacing } from '../../theme/tokens';
 
 const Introduction = styled(Stack)<{ $isCompact: boolean }>`
@@ -17,7 +17,6 @@ const Introduction = styled(Stack)<{ $isCompact: boolean }>`
 `;
 
 export function OnboardingScreen() {
-  const { t } = useTranslation();
   const updateProfile = useUpdateProfile();
   const isShortScreen = useIsShortScreen();
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
 import { CreditsSection } from '../../components/about/CreditsSection';
 import { PrivacySection } from '../../components/about/PrivacySection';
@@ -7,9 +6,9 @@ import { Stack } from '../../components/common/Layout';
 import { Logo } from '../../components/common/Logo';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
+import { t } from '../../i18n';
 
 export function AboutScreen() {
-  const { t } = useTranslation();
   return (
     <Screen title={t('backup.about.title')}>
       <Stack $gap="xl">

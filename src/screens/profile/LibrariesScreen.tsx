@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { LicenseSheet } from '../../components/about/LicenseSheet';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { VirtualList } from '../../components/common/VirtualList';
 import licenses from '../../data/json/licenses.json';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 
 export function LibrariesScreen() {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
 
   return (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { BackupSection } from '../../components/backup/BackupSection';
 import { IconBadge } from '../../components/common/Badge';
 import { Stack } from '../../components/common/Layout';
@@ -8,9 +7,9 @@ import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { AthleteFields } from '../../components/profile/AthleteFields';
 import { PreferenceFields } from '../../components/profile/PreferenceFields';
+import { t } from '../../i18n';
 
 export function ProfileScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (

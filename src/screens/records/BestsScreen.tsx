@@ -1,6 +1,5 @@
 import orderBy from 'lodash/orderBy';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { BestFormSheet } from '../../components/records/bests/BestFormSheet';
 import { BestsTotalCard } from '../../components/records/bests/BestsTotalCard';
@@ -22,9 +21,9 @@ import { isTotal, type Best, type BestType, type HistoryResult } from '../../dom
 import { useCollection } from '../../hooks/useCollection';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 
 export function BestsScreen() {
-  const { t } = useTranslation();
   const showToast = useShowToast();
   const today = useToday();
   const profile = useCollection('profile');

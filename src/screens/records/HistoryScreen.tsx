@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ListSection } from '../../components/common/VirtualList';
 import { HistoryFilters } from '../../components/records/history/HistoryFilters';
 import { ResultFormSheet } from '../../components/records/history/ResultFormSheet';
@@ -15,6 +14,7 @@ import {
 } from '../../domain/records/history';
 import type { HistoryResult } from '../../domain/records/types';
 import { useCollection } from '../../hooks/useCollection';
+import { t } from '../../i18n';
 import { formatDate, joinDetails } from '../../i18n/formatText';
 
 /** One discipline or event is listed by year; mixed results are listed by competition. */
@@ -41,7 +41,6 @@ function createSections(
 }
 
 export function HistoryScreen() {
-  const { t } = useTranslation();
   const history = useCollection('historyResults');
   const [filter, setFilter] = useState(EMPTY_HISTORY_FILTER);
   const sections = useMemo(() => createSections(history, filter), [history, filter]);

@@ -1,5 +1,4 @@
 import orderBy from 'lodash/orderBy';
-import { useTranslation } from 'react-i18next';
 import { DeclarationCard } from '../../components/records/medications/DeclarationCard';
 import { MedicationFormSheet } from '../../components/records/medications/MedicationFormSheet';
 import { MedicationRow } from '../../components/records/medications/MedicationRow';
@@ -11,9 +10,9 @@ import {
 } from '../../domain/records/medications';
 import { useCollection } from '../../hooks/useCollection';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 
 export function MedicationsScreen() {
-  const { t } = useTranslation();
   const today = useToday();
   const medications = orderBy(useCollection('medications'), 'startDate', 'desc');
   const declaration = createDeclaration(medications, today);

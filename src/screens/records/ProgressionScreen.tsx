@@ -1,6 +1,5 @@
 import orderBy from 'lodash/orderBy';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { Text } from '../../components/common/Text';
 import { ProgressionCard } from '../../components/records/history/ProgressionCard';
@@ -20,9 +19,9 @@ import { getSubjectId } from '../../domain/records/performances';
 import { calculateProgressions } from '../../domain/records/progression';
 import type { HistoryResult } from '../../domain/records/types';
 import { useCollection } from '../../hooks/useCollection';
+import { t } from '../../i18n';
 
 export function ProgressionScreen() {
-  const { t } = useTranslation();
   const profile = useCollection('profile');
   const history = useCollection('historyResults');
   const bests = useCollection('bests');

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { RecordListScreen } from '../../components/records/RecordListScreen';
 import { NextCompetitionCard } from '../../components/records/schedule/NextCompetitionCard';
 import { ScheduleFormSheet } from '../../components/records/schedule/ScheduleFormSheet';
 import { ScheduleRow } from '../../components/records/schedule/ScheduleRow';
 import { useSchedule } from '../../components/records/schedule/useSchedule';
+import { t } from '../../i18n';
 
 export function ScheduleScreen() {
-  const { t } = useTranslation();
   const { upcoming, past, today } = useSchedule();
   const [next] = upcoming;
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Fill, Inset } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
@@ -6,14 +5,19 @@ import { EventOrderSection } from '../../components/reference/EventOrderSection'
 import { useReferenceGroup } from '../../components/reference/ReferenceGroupProvider';
 import { SexControl } from '../../components/reference/SexControl';
 import { listMainEvents } from '../../data/reference';
+import type { CombinedEvent } from '../../domain/events/types';
+import { t } from '../../i18n';
 import { spacing } from '../../theme/tokens';
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
 });
 
+function renderEvent({ item }: { item: CombinedEvent }) {
+  return <EventOrderSection event={item} />;
+}
+
 export function EventOrderScreen() {
-  const { t } = useTranslation();
   const { sex } = useReferenceGroup().group;
   return (
     <Screen title={t('reference.order.title')} isScrollable={false}>
@@ -24,8 +28,9 @@ export function EventOrderScreen() {
         <FlatList
           key={sex}
           data={listMainEvents(sex)}
-          renderItem={({ item }) => <EventOrderSection event={item} />}
+          renderItem={renderEvent}
           initialNumToRender={3}
+          windowSize={2}
           contentContainerStyle={styles.content}
         />
       </Fill>

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { HurdleCard } from '../../components/reference/HurdleCard';
 import { useReferenceGroup } from '../../components/reference/ReferenceGroupProvider';
 import { SpecificationScreen } from '../../components/reference/SpecificationScreen';
 import { SteeplechaseCard } from '../../components/reference/SteeplechaseCard';
 import { listHurdleRaces, listSteeplechaseRaces } from '../../data/reference';
+import { t } from '../../i18n';
 
 export function HurdlesScreen() {
-  const { t } = useTranslation();
   const { group } = useReferenceGroup();
   return (
     <SpecificationScreen title={t('reference.hurdles.title')}>

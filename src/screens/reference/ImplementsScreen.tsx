@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/common/ListCard';
 import { Text } from '../../components/common/Text';
 import { ImplementRow } from '../../components/reference/ImplementRow';
@@ -9,9 +8,9 @@ import { UltraweightSection } from '../../components/reference/UltraweightSectio
 import { findUltraweights, listImplements } from '../../data/reference';
 import type { DisciplineId } from '../../domain/events/types';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 
 export function ImplementsScreen() {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { group } = useReferenceGroup();
   const ultraweights = findUltraweights(group);

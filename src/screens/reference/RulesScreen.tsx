@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { VirtualList } from '../../components/common/VirtualList';
 import { RuleRow } from '../../components/reference/RuleRow';
 import { ruleEdition, ruleSections } from '../../data/reference';
+import { t } from '../../i18n';
 
 const sections = ruleSections.map(({ title, rules }) => ({ key: title, title, data: rules }));
 
 export function RulesScreen() {
-  const { t } = useTranslation();
   return (
     <Screen title={t('reference.rules.title')} isScrollable={false}>
       <VirtualList

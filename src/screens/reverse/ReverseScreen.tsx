@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/common/Chip';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { ChipRow } from '../../components/common/ChipRow';
@@ -22,13 +21,13 @@ import { getMainEventId } from '../../domain/profile';
 import { useCollection } from '../../hooks/useCollection';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { formatEventTitle } from '../../i18n/formatText';
 
 const MAX_POINTS_LENGTH = 4;
 
 export function ReverseScreen() {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const profile = useCollection('profile');
   const today = useToday();

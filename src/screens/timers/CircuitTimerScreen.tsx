@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Fill, Row, Stack } from '../../components/common/Layout';
@@ -18,9 +17,9 @@ import { useVoiceAction } from '../../components/timers/useVoiceAction';
 import { MAX_STATION_COUNT } from '../../domain/timers/settings';
 import { useCollection } from '../../hooks/useCollection';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 
 function CircuitSetup() {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const [{ stations, roundCount }, updateCircuit] = useTimerSetting('circuit');
   const startCircuit = useStartCircuit();

@@ -1,5 +1,4 @@
 import times from 'lodash/times';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Fill, Row } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
@@ -11,9 +10,9 @@ import { TouchPad } from '../../components/timers/reaction/TouchPad';
 import { TrialResults } from '../../components/timers/reaction/TrialResults';
 import { useReactionTrainer } from '../../components/timers/reaction/useReactionTrainer';
 import { TRIAL_COUNT } from '../../domain/timers/reactionTrainer';
+import { t } from '../../i18n';
 
 export function ReactionTrainerScreen() {
-  const { t } = useTranslation();
   const { trial, reactionsMs, isActive, dispatch } = useReactionTrainer();
   const isFinished = trial.stage === 'finished';
   const isPaused = trial.stage === 'paused';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
@@ -14,9 +13,9 @@ import { useTimerSetting } from '../../components/timers/useTimerSetting';
 import { useVoiceAction } from '../../components/timers/useVoiceAction';
 import type { IntervalPlan } from '../../domain/timers/types';
 import { useCollection } from '../../hooks/useCollection';
+import { t } from '../../i18n';
 
 function RepeatSetup() {
-  const { t } = useTranslation();
   const [repeat, updateRepeat] = useTimerSetting('repeat');
   const { presets, selectedPreset, loadPreset, openPresetForm } = useRepeatPresets();
   const voiceAction = useVoiceAction();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { FixedContent } from '../../components/timers/FixedContent';
@@ -16,9 +15,9 @@ import {
   listValidReactionsMs,
 } from '../../domain/timers/sprintStart';
 import type { SprintStartSettings } from '../../domain/timers/types';
+import { t } from '../../i18n';
 
 export function SprintStartScreen() {
-  const { t } = useTranslation();
   const voiceAction = useVoiceAction();
   const [settings, updateSettings] = useTimerSetting('sprintStart');
   const { attempt, outcomes, isActive, dispatch } = useSprintStart(settings);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../components/common/Badge';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Stack } from '../../components/common/Layout';
@@ -17,6 +16,7 @@ import { MAX_RUN_COUNT } from '../../domain/timers/stopwatch';
 import type { StopwatchRun } from '../../domain/timers/types';
 import { useCollection } from '../../hooks/useCollection';
 import { useOpenSheet } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 
 function RunRow({ run }: { run: StopwatchRun }) {
   const openSheet = useOpenSheet();
@@ -42,7 +42,6 @@ function RunRow({ run }: { run: StopwatchRun }) {
 }
 
 export function StopwatchHistoryScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const runs = useCollection('stopwatchRuns');
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { FixedContent } from '../../components/timers/FixedContent';
@@ -12,9 +11,9 @@ import { getElement } from '../../domain/lists';
 import { isRunning } from '../../domain/timers/checkpoint';
 import { useCollection } from '../../hooks/useCollection';
 import { useShowToast } from '../../hooks/useShowToast';
+import { t } from '../../i18n';
 
 export function StopwatchScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { resetStopwatch } = useStopwatchActions();

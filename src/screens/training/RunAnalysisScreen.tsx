@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
@@ -11,10 +10,10 @@ import { analyzeRun } from '../../domain/training/analyzeRun';
 import { MAX_SPLIT_COUNT } from '../../domain/training/limits';
 import { useCollection } from '../../hooks/useCollection';
 import { useOpenSheet, useTopSheetId } from '../../hooks/useSheet';
+import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/formatText';
 
 export function RunAnalysisScreen() {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const splits = useCollection('runSplits');
   const { editSplit, importStopwatchRun, setAllDistances, clearSplits } = useSplitActions();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { ListCard } from '../../components/common/ListCard';
@@ -17,6 +16,7 @@ import {
 } from '../../domain/training/generateRun';
 import type { RecoveryType } from '../../domain/training/types';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 
 const DEFAULT_RANGES: RunRanges = {
   totalDistanceM: { min: 1000, max: 2400 },
@@ -25,7 +25,6 @@ const DEFAULT_RANGES: RunRanges = {
 };
 
 export function RunGeneratorScreen() {
-  const { t } = useTranslation();
   const { getRandomNumber } = useServices();
   const [ranges, setRanges] = useState(DEFAULT_RANGES);
   const [recoveryType, setRecoveryType] = useState<RecoveryType>('walk');

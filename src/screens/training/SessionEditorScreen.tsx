@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import * as v from 'valibot';
 import { Button } from '../../components/common/Button';
@@ -24,6 +23,7 @@ import { useRecordActions } from '../../hooks/useRecordActions';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { useShowToast } from '../../hooks/useShowToast';
+import { t } from '../../i18n';
 
 type SessionEditorScreenProps = StaticScreenProps<{
   /** The initial values. Saving adds or replaces the library session with this id. */
@@ -44,7 +44,6 @@ function createFormSchema(noItemsMessage: string) {
 export function SessionEditorScreen({ route }: SessionEditorScreenProps) {
   const { session, scheduleDate } = route.params;
   const { id, type, ...initialValues } = session;
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Fill, Inset } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
@@ -14,11 +13,11 @@ import type { CalendarDate } from '../../domain/dates';
 import { useCollectionSelector } from '../../hooks/useCollection';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { useToday } from '../../hooks/useToday';
+import { t } from '../../i18n';
 
 const VIEWS = ['schedule', 'sessions', 'tools'] as const;
 
 export function TrainingScreen() {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const today = useToday();
   const hasSessions = useCollectionSelector('sessions', (sessions) => sessions.length > 0);

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type TextInput } from 'react-native';
 import type { AthleteDetails, Competition } from '../../../domain/competition/types';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { FormSheet } from '../../sheets/FormSheet';
 import { useStoredCompetition } from '../useCompetitions';
@@ -12,7 +12,6 @@ import { useAthleteActions } from './useAthleteActions';
 
 /** Stays open after each athlete, with an empty form for the next one. */
 export function AddAthleteSheet({ competition }: { competition: Competition }) {
-  const { t } = useTranslation();
   const { athletes } = useStoredCompetition(competition);
   const { addAthletes } = useAthleteActions(competition.id);
   const nameRef = useRef<TextInput>(null);

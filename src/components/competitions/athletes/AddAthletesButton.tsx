@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { AthleteDetails } from '../../../domain/competition/types';
 import { useCloseSheet } from '../../../hooks/useSheet';
 import { useShowToast } from '../../../hooks/useShowToast';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { useAthleteActions } from './useAthleteActions';
 
@@ -9,7 +9,6 @@ type AddAthletesButtonProps = { competitionId: string; athletes: AthleteDetails[
 
 /** Adds `athletes` and closes the sheet that contains the button. */
 export function AddAthletesButton({ competitionId, athletes }: AddAthletesButtonProps) {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const showToast = useShowToast();
   const { addAthletes } = useAthleteActions(competitionId);

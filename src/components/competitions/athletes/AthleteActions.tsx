@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { getRemainingCapacity } from '../../../domain/competition/editCompetition';
 import type { Competition } from '../../../domain/competition/types';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { Fill, Row } from '../../common/Layout';
 import { Notice } from '../../common/Notice';
@@ -13,7 +13,6 @@ import { PasteAthletesSheet } from './PasteAthletesSheet';
 
 /** The footer buttons that add athletes, or a notice if the competition is full. */
 export function AthleteActions({ competition }: { competition: Competition }) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const sources = useCompetitionsWhileFocused().filter(
     ({ id, athletes }) => id !== competition.id && athletes.length > 0,

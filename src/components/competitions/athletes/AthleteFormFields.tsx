@@ -1,10 +1,10 @@
 import { useRef, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { findAthletesByBib } from '../../../domain/competition/bibs';
 import type { AthleteFields } from '../../../domain/competition/parseAthleteList';
 import type { Athlete, AthleteDetails } from '../../../domain/competition/types';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
+import { t } from '../../../i18n';
 import { Fill, Row } from '../../common/Layout';
 import { Notice } from '../../common/Notice';
 import { Text } from '../../common/Text';
@@ -28,7 +28,6 @@ export function AthleteFormFields({
   nameRef,
   onReturn,
 }: AthleteFormFieldsProps) {
-  const { t } = useTranslation();
   const bibRef = useRef<TextInput>(null);
   const ageRef = useRef<TextInput>(null);
   const [athleteWithSameBib] = findAthletesByBib(otherAthletes, form.values.bib);

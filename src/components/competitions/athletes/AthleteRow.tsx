@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
-import { useTranslation } from 'react-i18next';
 import { isBibRepeated } from '../../../domain/competition/bibs';
 import type { AthleteDetails } from '../../../domain/competition/types';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { Icon } from '../../common/Icon';
 import { ListRow } from '../../common/ListRow';
@@ -17,7 +17,6 @@ type AthleteRowProps = TouchableProps & {
 };
 
 export function AthleteRow({ athlete, athletes, editionId, ...touchableProps }: AthleteRowProps) {
-  const { t } = useTranslation();
   const hasRepeatedBib = isBibRepeated(athletes, athlete.bib);
   const details = joinDetails(
     formatAge(athlete.age, editionId),

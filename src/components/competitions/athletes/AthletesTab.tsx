@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { findRepeatedBibs } from '../../../domain/competition/bibs';
 import type { Athlete } from '../../../domain/competition/types';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { Fill, Row } from '../../common/Layout';
 import { Notice } from '../../common/Notice';
@@ -19,7 +19,6 @@ const Content = styled(Fill)`
 `;
 
 export function AthletesTab({ competition, onTabChange }: CompetitionTabProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const openScorecard = useOpenScorecard(competition.id);
   const { athletes, editionId } = competition;

@@ -1,9 +1,9 @@
 import upperFirst from 'lodash/upperFirst';
 import xor from 'lodash/xor';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { findCopiedAge } from '../../../data/competitions';
 import type { AthleteDetails, Competition } from '../../../domain/competition/types';
+import { t } from '../../../i18n';
 import { formatDate, joinDetails } from '../../../i18n/formatText';
 import { Stack } from '../../common/Layout';
 import { ListCard } from '../../common/ListCard';
@@ -18,7 +18,6 @@ type CopyAthletesSheetProps = { source: Competition; target: Competition };
 
 /** Copies athletes without their marks. Those whose name is in `target` start unselected. */
 export function CopyAthletesSheet({ source, target }: CopyAthletesSheetProps) {
-  const { t } = useTranslation();
   const isInTarget = ({ name }: AthleteDetails) =>
     target.athletes.some((athlete) => athlete.name === name);
   const [keepsBibs, setKeepsBibs] = useState(true);

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { sortCompetitions } from '../../../domain/competition/editCompetition';
 import type { Competition } from '../../../domain/competition/types';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { VirtualList } from '../../common/VirtualList';
 import { Sheet } from '../../sheets/Sheet';
 import { CompetitionRow } from '../CompetitionRow';
@@ -10,7 +10,6 @@ import { CopyAthletesSheet } from './CopyAthletesSheet';
 type CopySourceSheetProps = { sources: Competition[]; target: Competition };
 
 export function CopySourceSheet({ sources, target }: CopySourceSheetProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Athlete, Competition } from '../../../domain/competition/types';
 import { removeRecord } from '../../../domain/lists';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { t } from '../../../i18n';
 import { FormSheet } from '../../sheets/FormSheet';
 import { AthleteFormFields } from './AthleteFormFields';
 import { createAthleteFormSchema } from './athleteFormSchema';
@@ -10,7 +10,6 @@ import { useAthleteActions } from './useAthleteActions';
 type EditAthleteSheetProps = { competition: Competition; athlete: Athlete };
 
 export function EditAthleteSheet({ competition, athlete }: EditAthleteSheetProps) {
-  const { t } = useTranslation();
   const { editAthlete, deleteAthlete } = useAthleteActions(competition.id);
   const form = useSchemaForm(createAthleteFormSchema(competition), {
     name: athlete.name,

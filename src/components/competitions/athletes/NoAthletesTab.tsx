@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from '../../../i18n';
 import { EmptyState } from '../../common/EmptyState';
 import { ScrollContent } from '../../common/ScrollContent';
 import {
@@ -10,7 +10,6 @@ import { AthleteActions } from './AthleteActions';
 
 /** Replaces the content of every tab until the competition has an athlete. */
 export function NoAthletesTab(props: CompetitionTabProps & { tab: CompetitionTab }) {
-  const { t } = useTranslation();
   return (
     <CompetitionLayout {...props} footer={<AthleteActions competition={props.competition} />}>
       <ScrollContent>

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Competition } from '../../../domain/competition/types';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { IconBadge } from '../../common/Badge';
 import { ListRow } from '../../common/ListRow';
 import { VirtualList } from '../../common/VirtualList';
@@ -13,7 +13,6 @@ import { AthleteRow } from './AthleteRow';
 import { previewAthleteList, type InvalidLine, type ValidLine } from './previewAthleteList';
 
 export function PasteAthletesSheet({ competition }: { competition: Competition }) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const [text, setText] = useState('');

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { findGradableAge } from '../../../data/competitions';
 import {
   getRemainingCapacity,
@@ -10,12 +9,12 @@ import type { Athlete, AthleteDetails } from '../../../domain/competition/types'
 import { useCollectionStore } from '../../../hooks/useCollection';
 import { useServices } from '../../../hooks/useServices';
 import { useShowToast } from '../../../hooks/useShowToast';
+import { t } from '../../../i18n';
 import { formatAthleteLimit } from '../formatCompetition';
 import { useUpdateCompetition } from '../useCompetitions';
 
 /** Each action returns false if it changed nothing. */
 export function useAthleteActions(competitionId: string) {
-  const { t } = useTranslation();
   const { createId } = useServices();
   const showToast = useShowToast();
   const store = useCollectionStore('competitions');

@@ -1,8 +1,8 @@
 import { memo, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import styled from 'styled-components/native';
 import type { Athlete } from '../../../domain/competition/types';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { Text } from '../../common/Text';
 import { AthleteMarkRow, type SharedRowProps } from './AthleteMarkRow';
@@ -32,7 +32,6 @@ export const AthleteMarkList = memo(function AthleteMarkList({
   entryStore,
   onSelect,
 }: AthleteMarkListProps) {
-  const { t } = useTranslation();
   const { listProps, setItemHeight } = useScrollToActiveItem(
     starters,
     activeIndex,

@@ -1,7 +1,6 @@
 import sum from 'lodash/sum';
 import upperFirst from 'lodash/upperFirst';
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { resolveAthleteParameters } from '../../../data/competitions';
 import { scoreAthlete } from '../../../domain/competition/scoreAthlete';
 import type { Athlete, Competition } from '../../../domain/competition/types';
@@ -9,6 +8,7 @@ import { getElement } from '../../../domain/lists';
 import { isMeasured } from '../../../domain/marks/types';
 import type { EntryStore } from '../../../hooks/useMarkEntry';
 import { useProfile } from '../../../hooks/useProfile';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { describeRow } from '../../calculator/describeRow';
 import { MarkRow } from '../../marks/MarkRow';
@@ -41,7 +41,6 @@ export const AthleteMarkRow = memo(function AthleteMarkRow({
   entryStore,
   onSelect,
 }: AthleteMarkRowProps) {
-  const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
   const { entries, rowParameters, rowPoints } = useMemo(() => {
     const athleteParameters = resolveAthleteParameters({ eventId, editionId }, athlete.age);

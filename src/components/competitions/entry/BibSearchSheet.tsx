@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { MAX_BIB_LENGTH, searchBibs } from '../../../domain/competition/bibs';
 import type { Athlete } from '../../../domain/competition/types';
 import { useServices } from '../../../hooks/useServices';
 import { useCloseSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { Card } from '../../common/Card';
 import { ListCard } from '../../common/ListCard';
 import { ListRow } from '../../common/ListRow';
@@ -18,7 +18,6 @@ const MAX_LISTED_MATCH_COUNT = 3;
 type BibSearchSheetProps = { athletes: Athlete[]; onSelect: (index: number) => void };
 
 export function BibSearchSheet({ athletes, onSelect }: BibSearchSheetProps) {
-  const { t } = useTranslation();
   const { haptics } = useServices();
   const closeSheet = useCloseSheet();
   const { text, ...input } = useDigitInput('', MAX_BIB_LENGTH);

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isMeasured } from '../../../domain/marks/types';
 import type { ScoredRow } from '../../../domain/scorecard/summarizeScorecard';
 import type { EntryStore } from '../../../hooks/useMarkEntry';
 import { useProfile } from '../../../hooks/useProfile';
+import { t } from '../../../i18n';
 import { formatRowName } from '../../../i18n/formatEquipment';
 import { joinDetails } from '../../../i18n/formatText';
 import { describeRow } from '../../calculator/describeRow';
@@ -22,7 +22,6 @@ export const DisciplineMarkRow = memo(function DisciplineMarkRow({
   onSelect,
   ...rowProps
 }: DisciplineMarkRowProps) {
-  const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
   const { parameters, entry, points, index } = rowProps;
 

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { getProgress, resolveAthleteParameters } from '../../../data/competitions';
 import { getStarters } from '../../../domain/competition/progress';
@@ -7,6 +6,7 @@ import type { Competition } from '../../../domain/competition/types';
 import { getElement } from '../../../domain/lists';
 import { findFirstBlankIndex } from '../../../domain/marks/entryState';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { Fill, Row } from '../../common/Layout';
 import { CompetitionLayout, type CompetitionTabProps } from '../CompetitionLayout';
@@ -32,7 +32,6 @@ function getStartList(competition: Competition, rowIndex: number) {
 
 /** Enters one discipline down the list of athletes. */
 export function MarksTab({ competition, onTabChange }: CompetitionTabProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const [rowIndex, setRowIndex] = useState(() => getInitialRowIndex(competition));
   const { discipline, starters, cells } = useMemo(

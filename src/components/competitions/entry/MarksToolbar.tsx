@@ -1,9 +1,9 @@
 import xor from 'lodash/xor';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { Competition } from '../../../domain/competition/types';
 import type { Discipline } from '../../../domain/events/types';
+import { t } from '../../../i18n';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
 import { Chip } from '../../common/Chip';
 import { Fill, Row } from '../../common/Layout';
@@ -29,7 +29,6 @@ export const MarksToolbar = memo(function MarksToolbar({
   cells,
   onBibSearch,
 }: MarksToolbarProps) {
-  const { t } = useTranslation();
   const updateCompetition = useUpdateCompetition(competition.id);
   const enteredCount = cells.filter(({ entry }) => entry).length;
 

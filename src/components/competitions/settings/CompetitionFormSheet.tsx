@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { getDistinctAges } from '../../../data/competitions';
 import { getEvent } from '../../../data/events';
 import { getEventDefaults } from '../../../domain/competition/editCompetition';
@@ -7,6 +6,7 @@ import type { CombinedEvent } from '../../../domain/events/types';
 import { useProfile } from '../../../hooks/useProfile';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { formatEventTitle } from '../../../i18n/formatText';
 import { Notice } from '../../common/Notice';
 import { EventPickerSheet } from '../../events/EventPickerSheet';
@@ -35,7 +35,6 @@ export function CompetitionFormSheet({
   athletes,
   ...sheetProps
 }: CompetitionFormSheetProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const defaultEditionId = useProfile((profile) => profile.defaultEditionId);
   const ages = getDistinctAges(athletes);

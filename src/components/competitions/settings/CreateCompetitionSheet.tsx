@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { getEvent } from '../../../data/events';
 import { getEventDefaults } from '../../../domain/competition/editCompetition';
 import type { Competition } from '../../../domain/competition/types';
@@ -7,6 +6,7 @@ import { useCollection, useCollectionStore } from '../../../hooks/useCollection'
 import { useRecordActions } from '../../../hooks/useRecordActions';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
 import type { CompetitionSettings } from './competitionFormSchema';
 import { CompetitionFormSheet } from './CompetitionFormSheet';
 
@@ -17,7 +17,6 @@ type CreateCompetitionSheetProps = {
 };
 
 export function CreateCompetitionSheet({ eventId, onCreate }: CreateCompetitionSheetProps) {
-  const { t } = useTranslation();
   const { createId } = useServices();
   const { saveRecord } = useRecordActions(useCollectionStore('competitions'));
   const profile = useCollection('profile');

@@ -1,9 +1,9 @@
 import omit from 'lodash/omit';
-import { useTranslation } from 'react-i18next';
 import type { Competition } from '../../../domain/competition/types';
 import { removeRecord } from '../../../domain/lists';
 import { useCollectionStore } from '../../../hooks/useCollection';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { ConfirmSheet } from '../../sheets/ConfirmSheet';
 import { useStoredCompetition, useUpdateCompetition } from '../useCompetitions';
 import { CompetitionFormSheet } from './CompetitionFormSheet';
@@ -13,7 +13,6 @@ export function EditCompetitionSheet({
 }: {
   competition: Competition;
 }) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const store = useCollectionStore('competitions');

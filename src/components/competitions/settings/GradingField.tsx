@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CombinedEvent } from '../../../domain/events/types';
 import { useProfile } from '../../../hooks/useProfile';
+import { t } from '../../../i18n';
 import { Stack } from '../../common/Layout';
 import { ListCard } from '../../common/ListCard';
 import { Notice } from '../../common/Notice';
@@ -18,7 +18,6 @@ type GradingFieldProps = {
 };
 
 export function GradingField({ event, ages, value, error, onChange }: GradingFieldProps) {
-  const { t } = useTranslation();
   const defaultEditionId = useProfile((profile) => profile.defaultEditionId);
   const [initialEditionId] = useState(value ?? defaultEditionId);
 

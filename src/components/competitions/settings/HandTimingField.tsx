@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
-import { useTranslation } from 'react-i18next';
 import { getEventDisciplines } from '../../../data/events';
 import type { CombinedEvent, DisciplineId } from '../../../domain/events/types';
+import { t } from '../../../i18n';
 import { Chip } from '../../common/Chip';
 import { ChipGrid } from '../../common/ChipGrid';
 import { Field } from '../../forms/Field';
@@ -14,7 +14,6 @@ type HandTimingFieldProps = {
 
 /** One switch per race; renders nothing if `event` has no race. */
 export function HandTimingField({ event, value, onChange }: HandTimingFieldProps) {
-  const { t } = useTranslation();
   const races = getEventDisciplines(event).filter(({ kind }) => kind === 'track');
   if (races.length === 0) return null;
 

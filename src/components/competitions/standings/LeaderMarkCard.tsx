@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { LeaderProjection } from '../../../domain/competition/passingMarks';
 import { formatEntry } from '../../../domain/marks/formatMark';
 import { isMeasured, type MeasuredEntry } from '../../../domain/marks/types';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { formatRowName } from '../../../i18n/formatEquipment';
 import { joinDetails } from '../../../i18n/formatText';
 import { radii, spacing } from '../../../theme/tokens';
@@ -26,7 +26,6 @@ const Container = styled(Card)`
 
 /** The leader's mark that the passing marks assume. It is editable until the result is entered. */
 export function LeaderMarkCard({ competitionId, projection }: LeaderMarkCardProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const updateCompetition = useUpdateCompetition(competitionId);
   const { leader, parameters, entry, source, isHandTimed, finalTotal } = projection;

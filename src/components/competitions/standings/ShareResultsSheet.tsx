@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getStandings } from '../../../data/competitions';
 import type { Competition } from '../../../domain/competition/types';
 import { useShare } from '../../../hooks/useShare';
+import { t } from '../../../i18n';
 import { MenuSheet } from '../../sheets/MenuSheet';
 import { formatStandingsTitle } from '../formatCompetition';
 import { useStoredCompetition } from '../useCompetitions';
@@ -18,7 +18,6 @@ export function ShareResultsSheet({
   competition: initialCompetition,
   rowIndex,
 }: ShareResultsSheetProps) {
-  const { t } = useTranslation();
   const { shareText, shareFile } = useShare();
   const competition = useStoredCompetition(initialCompetition);
   const standings = useMemo(() => getStandings(competition, rowIndex), [competition, rowIndex]);

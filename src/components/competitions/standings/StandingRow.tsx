@@ -1,10 +1,10 @@
 import upperFirst from 'lodash/upperFirst';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getEvent } from '../../../data/events';
 import type { LeaderProjection } from '../../../domain/competition/passingMarks';
 import type { Standing } from '../../../domain/competition/standings';
 import type { Competition } from '../../../domain/competition/types';
+import { t } from '../../../i18n';
 import { BLANK_TEXT, joinDetails } from '../../../i18n/formatText';
 import type { ColorName } from '../../../theme/colors';
 import { Badge } from '../../common/Badge';
@@ -17,7 +17,6 @@ import { describePassingMark, formatGap, formatTotal, listStandingNotes } from '
 const MEDAL_COLORS: Partial<Record<number, ColorName>> = { 1: 'gold', 2: 'muted', 3: 'accentText' };
 
 function RankBadge({ rank }: Pick<Standing, 'rank'>) {
-  const { t } = useTranslation();
   const medalColor = rank === null ? undefined : MEDAL_COLORS[rank];
   return (
     <Badge $color={medalColor ?? 'card'}>
@@ -53,7 +52,6 @@ export const StandingRow = memo(function StandingRow({
   isFinal,
   onSelect,
 }: StandingRowProps) {
-  const { t } = useTranslation();
   const gap =
     isFinal && standing.rank === 1 ? t('competitions.standings.winner') : formatGap(standing);
   const details = joinDetails(

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getStandings } from '../../../data/competitions';
 import { findLeaderProjection } from '../../../domain/competition/passingMarks';
 import type { Competition } from '../../../domain/competition/types';
+import { t } from '../../../i18n';
 import { Stack } from '../../common/Layout';
 import { Notice } from '../../common/Notice';
 import { Text } from '../../common/Text';
@@ -15,7 +15,6 @@ import { StandingRow } from './StandingRow';
 type StandingsListProps = { competition: Competition; rowIndex: number };
 
 export function StandingsList({ competition, rowIndex }: StandingsListProps) {
-  const { t } = useTranslation();
   const openScorecard = useOpenScorecard(competition.id);
   const standings = useMemo(() => getStandings(competition, rowIndex), [competition, rowIndex]);
   const projection = useMemo(

@@ -1,10 +1,10 @@
 import lowerFirst from 'lodash/lowerFirst';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getProgress } from '../../../data/competitions';
 import { getEvent, getEventDisciplines } from '../../../data/events';
 import { getElement } from '../../../domain/lists';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { Fill } from '../../common/Layout';
@@ -15,7 +15,6 @@ import { ShareResultsSheet } from './ShareResultsSheet';
 import { StandingsList } from './StandingsList';
 
 export function StandingsTab({ competition, onTabChange }: CompetitionTabProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { latestIndex, nextIndex } = getProgress(competition);

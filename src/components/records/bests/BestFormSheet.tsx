@@ -1,9 +1,9 @@
 import omit from 'lodash/omit';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { BEST_TYPES, type Best, type RecordedMark } from '../../../domain/records/types';
 import { useCollectionStore } from '../../../hooks/useCollection';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { t } from '../../../i18n';
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../../forms/formSchemas';
 import { TextField } from '../../forms/TextField';
 import { MarkFields } from '../performances/MarkFields';
@@ -24,7 +24,6 @@ type BestFormSheetProps = {
 };
 
 export function BestFormSheet({ best, onSave }: BestFormSheetProps) {
-  const { t } = useTranslation();
   const store = useCollectionStore('bests');
   const form = useSchemaForm(formSchema, {
     type: best.type,

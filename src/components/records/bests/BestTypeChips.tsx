@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { BEST_TYPES, type BestType } from '../../../domain/records/types';
+import { t } from '../../../i18n';
 import { ChipGroup } from '../../common/ChipGroup';
 
 type BestTypeChipsProps = { value: BestType; onChange: (type: BestType) => void };
 
 export function BestTypeChips({ value, onChange }: BestTypeChipsProps) {
-  const { t } = useTranslation();
   const options = BEST_TYPES.map((type) => ({
     value: type,
     label: t(`records.bests.types.${type}.label`),

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import keyBy from 'lodash/keyBy';
 import sumBy from 'lodash/sumBy';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { getMainEvent } from '../../../data/records/equipment';
 import { findMarkPoints, matchBestsToRows } from '../../../data/records/scoring';
@@ -16,6 +15,7 @@ import { useCollection, useCollectionSelector } from '../../../hooks/useCollecti
 import { useProfile, useUpdateProfile } from '../../../hooks/useProfile';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { spacing } from '../../../theme/tokens';
 import { Button } from '../../common/Button';
@@ -48,7 +48,6 @@ function useEventAgeGroup(event: CombinedEvent): AgeGroup {
 
 /** A separate component, so that typing in the calculator above re-renders only this button. */
 function TargetsButton({ event, bests }: { event: CombinedEvent; bests: Best[] }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const copyToTargets = useCopyToTargets(event);
 
@@ -71,7 +70,6 @@ function TargetsButton({ event, bests }: { event: CombinedEvent; bests: Best[] }
 
 /** The total that `bests` add up to in the main event. */
 export function BestsTotalCard({ bests }: { bests: Best[] }) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const profile = useCollection('profile');
   const updateProfile = useUpdateProfile();

@@ -1,5 +1,4 @@
 import keyBy from 'lodash/keyBy';
-import { useTranslation } from 'react-i18next';
 import { getScorecardAgeGroup } from '../../../data/records/fromSets';
 import { matchBestsToRows } from '../../../data/records/scoring';
 import { scoreScorecard } from '../../../data/scorecards';
@@ -9,13 +8,13 @@ import { filterBests, findLatestSeason } from '../../../domain/records/bests';
 import { BEST_TYPES } from '../../../domain/records/types';
 import { useCollection } from '../../../hooks/useCollection';
 import { useDraft } from '../../../hooks/useDraft';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import type { MenuItem } from '../../sheets/MenuSheet';
 import { useCopyToTargets } from '../../targets/useCopyToTargets';
 
 /** Returns a menu item for each type of best that has a mark with the draft's equipment. */
 export function useBestTargetItems(event: CombinedEvent): MenuItem[] {
-  const { t } = useTranslation();
   const profile = useCollection('profile');
   const allBests = useCollection('bests');
   const { draft } = useDraft(event);

@@ -1,5 +1,4 @@
 import uniq from 'lodash/uniq';
-import { useTranslation } from 'react-i18next';
 import { getEvent } from '../../../data/events';
 import { getEventAgeGroup, MASTERS_AGE_GROUPS } from '../../../domain/records/ageGroups';
 import {
@@ -10,6 +9,7 @@ import {
 } from '../../../domain/records/types';
 import { useCollection } from '../../../hooks/useCollection';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { PickerField } from '../../forms/PickerField';
 import { OptionSheet } from '../../sheets/OptionSheet';
@@ -19,7 +19,6 @@ type AgeGroupFieldProps = { performance: Performance; onChange: (ageGroup: AgeGr
 
 /** Shows each age group with its implement or hurdle height. */
 export function AgeGroupField({ performance, onChange }: AgeGroupFieldProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const profile = useCollection('profile');
 

@@ -1,5 +1,4 @@
 import differenceBy from 'lodash/differenceBy';
-import { useTranslation } from 'react-i18next';
 import { disciplines } from '../../../data/disciplines';
 import { getEventDisciplines } from '../../../data/events';
 import { getMainEvent } from '../../../data/records/equipment';
@@ -10,6 +9,7 @@ import {
 } from '../../../domain/events/types';
 import { useProfile } from '../../../hooks/useProfile';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { PickerField } from '../../forms/PickerField';
 import { OptionSheet } from '../../sheets/OptionSheet';
 import { useFormatSubject } from '../performances/useFormatSubject';
@@ -18,7 +18,6 @@ type DisciplineFieldProps = { value: DisciplineId; onChange: (id: DisciplineId) 
 
 /** Offers the main event's disciplines first, then the others by group. */
 export function DisciplineField({ value, onChange }: DisciplineFieldProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const mainEvent = useProfile(getMainEvent);
   const formatSubject = useFormatSubject();

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { getEvent } from '../../../data/events';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { formatEventTitle } from '../../../i18n/formatText';
 import { EventPickerSheet } from '../../events/EventPickerSheet';
 import { PickerField } from '../../forms/PickerField';
@@ -13,7 +13,6 @@ type EventFieldProps = {
 };
 
 export function EventField({ value, onChange, onClear }: EventFieldProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   return (
     <PickerField

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from '../../../i18n';
 import type { en } from '../../../i18n/en';
 import { SegmentedControl } from '../../common/SegmentedControl';
 
@@ -8,7 +8,6 @@ type KindControlProps<T> = { kinds: readonly T[]; value: T; onChange: (kind: T) 
 
 /** Chooses between the kinds of record that share a form. */
 export function KindControl<T extends Kind>({ kinds, value, onChange }: KindControlProps<T>) {
-  const { t } = useTranslation();
   const getLabel = (kind: Kind) => t(`records.kinds.${kind}`);
   return (
     <SegmentedControl

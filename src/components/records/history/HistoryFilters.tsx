@@ -1,5 +1,4 @@
 import partition from 'lodash/partition';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { isEventId } from '../../../data/events';
 import { listSubjectIds } from '../../../data/records/defaults';
@@ -7,6 +6,7 @@ import type { HistoryFilter } from '../../../domain/records/history';
 import { listYears } from '../../../domain/records/performances';
 import { useCollection } from '../../../hooks/useCollection';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { Fill, Row } from '../../common/Layout';
 import { PickerButton } from '../../forms/PickerField';
@@ -25,7 +25,6 @@ const SubjectColumn = styled(Fill)`
 
 /** Offers only the events, disciplines and years that the history contains. */
 export function HistoryFilters({ value, onChange }: HistoryFiltersProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const profile = useCollection('profile');
   const history = useCollection('historyResults');

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
-import { useTranslation } from 'react-i18next';
 import type { MergeReport } from '../../../domain/records/mergeSetResults';
 import { useCloseSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
@@ -16,7 +16,6 @@ type MergeReportSheetProps = { setName: string; report: MergeReport; onUndo: () 
 
 /** Says what adding a result set changed in the history and bests. */
 export function MergeReportSheet({ setName, report, onUndo }: MergeReportSheetProps) {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const { addedCount, correctedCount, newBests, bestTotal } = report;
   const hasNewBests = newBests.length > 0 || bestTotal !== null;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { getDiscipline } from '../../../data/disciplines';
 import { getYear } from '../../../domain/dates';
 import { getElement } from '../../../domain/lists';
@@ -6,6 +5,7 @@ import { formatDelta, formatHundredths, formatTime } from '../../../domain/marks
 import type { Progression } from '../../../domain/records/progression';
 import { isTotal, type Performance } from '../../../domain/records/types';
 import { useCollection } from '../../../hooks/useCollection';
+import { t } from '../../../i18n';
 import { YearChart } from '../../charts/YearChart';
 import { Card } from '../../common/Card';
 import { Text } from '../../common/Text';
@@ -26,7 +26,6 @@ function getUnit(performance: Performance): keyof typeof GAIN_FORMATTERS {
 
 /** The best of a series, its gain on the first year, and the chart of every year. */
 export function ProgressionCard({ progression }: { progression: Progression<Performance> }) {
-  const { t } = useTranslation();
   const profile = useCollection('profile');
   const { getRating } = useComparator();
   const { best, yearBests } = progression;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { getEvent, isEventId } from '../../../data/events';
 import {
@@ -12,6 +11,7 @@ import { isTotal, type HistoryResult, type Performance } from '../../../domain/r
 import { useCollection, useCollectionStore } from '../../../hooks/useCollection';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../../forms/formSchemas';
 import { TextField } from '../../forms/TextField';
 import { KindControl } from '../fields/KindControl';
@@ -33,7 +33,6 @@ type ResultFormSheetProps = {
 };
 
 export function ResultFormSheet({ result, subjectId, onSave }: ResultFormSheetProps) {
-  const { t } = useTranslation();
   const store = useCollectionStore('historyResults');
   const profile = useCollection('profile');
   const today = useToday();

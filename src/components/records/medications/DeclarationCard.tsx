@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import type { Declaration } from '../../../domain/records/medications';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { TouchableCard } from '../../common/Card';
 import { Text } from '../../common/Text';
 import { Headline } from '../Headline';
 import { DeclarationSheet } from './DeclarationSheet';
 
 export function DeclarationCard({ declaration }: { declaration: Declaration }) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   return (
     <TouchableCard

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { Declaration } from '../../../domain/records/medications';
 import { MEDICATION_KINDS, type Medication } from '../../../domain/records/types';
 import { useShare } from '../../../hooks/useShare';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { spacing } from '../../../theme/tokens';
 import { Button } from '../../common/Button';
@@ -32,7 +32,6 @@ function DeclarationRow({ medication }: { medication: Medication }) {
 }
 
 export function DeclarationSheet({ declaration }: { declaration: Declaration }) {
-  const { t } = useTranslation();
   const { shareText } = useShare();
   const { medications } = declaration;
 

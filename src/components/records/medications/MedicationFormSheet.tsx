@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import type { CalendarDate } from '../../../domain/dates';
 import { MEDICATION_KINDS, type Medication } from '../../../domain/records/types';
 import { useCollectionStore } from '../../../hooks/useCollection';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useToday } from '../../../hooks/useToday';
-import { i18n } from '../../../i18n';
+import { t } from '../../../i18n';
 import { DateField } from '../../forms/DateField';
 import {
   createOptionalTextSchema,
@@ -29,14 +28,13 @@ const formSchema = v.pipe(
   v.forward(
     v.check(
       ({ startDate, endDate }) => endDate === null || endDate >= startDate,
-      () => i18n.t('records.medications.endsBeforeStart'),
+      () => t('records.medications.endsBeforeStart'),
     ),
     ['endDate'],
   ),
 );
 
 export function MedicationFormSheet({ medication }: { medication?: Medication }) {
-  const { t } = useTranslation();
   const store = useCollectionStore('medications');
   const today = useToday();
   const form = useSchemaForm(

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { getDefaultDisciplineId } from '../../../data/records/defaults';
 import type { DisciplineId } from '../../../domain/events/types';
@@ -6,6 +5,7 @@ import { CUE_KINDS, type TechniqueCue } from '../../../domain/records/types';
 import { useCollectionStore } from '../../../hooks/useCollection';
 import { useProfile } from '../../../hooks/useProfile';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { t } from '../../../i18n';
 import { createRequiredTextSchema, MAX_NOTE_LENGTH } from '../../forms/formSchemas';
 import { TextField } from '../../forms/TextField';
 import { DisciplineField } from '../fields/DisciplineField';
@@ -25,7 +25,6 @@ type CueFormSheetProps = {
 };
 
 export function CueFormSheet({ cue, disciplineId }: CueFormSheetProps) {
-  const { t } = useTranslation();
   const store = useCollectionStore('techniqueCues');
   const initialId = useProfile((profile) => disciplineId ?? getDefaultDisciplineId(profile));
   const form = useSchemaForm(formSchema, cue ?? { disciplineId: initialId, kind: 'cue', text: '' });

@@ -1,9 +1,9 @@
 import some from 'lodash/some';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Discipline } from '../../../domain/events/types';
 import { useCollectionSelector } from '../../../hooks/useCollection';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { IconButton } from '../../common/IconButton';
 import { DisciplineNotesSheet } from './DisciplineNotesSheet';
 
@@ -14,7 +14,6 @@ export const DisciplineNotesButton = memo(function DisciplineNotesButton({
   discipline: { id: disciplineId, group },
   name,
 }: DisciplineNotesButtonProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const hasSetups = useCollectionSelector('setups', (setups) => some(setups, { disciplineId }));
   const hasCues = useCollectionSelector('techniqueCues', (cues) => some(cues, { disciplineId }));

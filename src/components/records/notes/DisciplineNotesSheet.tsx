@@ -1,9 +1,9 @@
 import filter from 'lodash/filter';
 import sortBy from 'lodash/sortBy';
-import { useTranslation } from 'react-i18next';
 import type { DisciplineId } from '../../../domain/events/types';
 import { useCollection } from '../../../hooks/useCollection';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { EqualColumns } from '../../common/EqualColumns';
@@ -17,7 +17,6 @@ type DisciplineNotesSheetProps = { disciplineId: DisciplineId; name: string };
 
 /** The run-ups, blocks, cues and warm-ups of one discipline. */
 export function DisciplineNotesSheet({ disciplineId, name }: DisciplineNotesSheetProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const setups = filter(useCollection('setups'), { disciplineId });
   const cues = sortBy(filter(useCollection('techniqueCues'), { disciplineId }), 'kind');

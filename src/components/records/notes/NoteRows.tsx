@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { getDiscipline } from '../../../data/disciplines';
 import type { Setup, TechniqueCue } from '../../../domain/records/types';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { IconBadge } from '../../common/Badge';
 import { Fill } from '../../common/Layout';
@@ -24,7 +24,6 @@ type NoteRowProps = { note: Setup | TechniqueCue; formSheet: ReactElement; child
 
 /** Never truncates, because the athlete reads a note in full between attempts. */
 function NoteRow({ note, formSheet, children }: NoteRowProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   return (
     <Container testID="note" onPress={() => openSheet(formSheet)}>

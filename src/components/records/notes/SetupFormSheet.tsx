@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { getDiscipline } from '../../../data/disciplines';
 import { getDefaultDisciplineId } from '../../../data/records/defaults';
@@ -7,6 +6,7 @@ import { SETUP_KINDS, type Setup } from '../../../domain/records/types';
 import { useCollectionStore } from '../../../hooks/useCollection';
 import { useProfile } from '../../../hooks/useProfile';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { t } from '../../../i18n';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -36,7 +36,6 @@ type SetupFormSheetProps = {
 };
 
 export function SetupFormSheet({ setup, disciplineId }: SetupFormSheetProps) {
-  const { t } = useTranslation();
   const store = useCollectionStore('setups');
   const initialId = useProfile((profile) => disciplineId ?? getDefaultDisciplineId(profile));
   const form = useSchemaForm(

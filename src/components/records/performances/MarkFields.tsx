@@ -1,5 +1,4 @@
 import omit from 'lodash/omit';
-import { useTranslation } from 'react-i18next';
 import { getDiscipline } from '../../../data/disciplines';
 import { createBlankMark } from '../../../data/records/defaults';
 import { findMarkParameters } from '../../../data/records/scoring';
@@ -8,6 +7,7 @@ import type { DisciplineId } from '../../../domain/events/types';
 import type { RecordedMark } from '../../../domain/records/types';
 import { useCollection } from '../../../hooks/useCollection';
 import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
 import { EqualColumns } from '../../common/EqualColumns';
 import { Stack } from '../../common/Layout';
 import { DateField } from '../../forms/DateField';
@@ -19,7 +19,6 @@ import type { PerformanceFieldsProps } from './performanceForm';
 
 /** The discipline, mark, timing, date and age group of a best or a result. */
 export function MarkFields({ value, error, onChange }: PerformanceFieldsProps<RecordedMark>) {
-  const { t } = useTranslation();
   const profile = useCollection('profile');
   const today = useToday();
   const discipline = getDiscipline(value.disciplineId);

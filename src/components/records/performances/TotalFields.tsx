@@ -1,5 +1,4 @@
 import isMatch from 'lodash/isMatch';
-import { useTranslation } from 'react-i18next';
 import { getEvent } from '../../../data/events';
 import { createBlankTotal } from '../../../data/records/defaults';
 import type { CalendarDate } from '../../../domain/dates';
@@ -9,6 +8,7 @@ import { MAX_REALISTIC_POINTS } from '../../../domain/scoring/findRequiredMark';
 import { useCollection } from '../../../hooks/useCollection';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
 import { EqualColumns } from '../../common/EqualColumns';
 import { DateField } from '../../forms/DateField';
 import { PickerField } from '../../forms/PickerField';
@@ -20,7 +20,6 @@ import type { PerformanceFieldsProps } from './performanceForm';
 
 /** The event, points, date and age group of an event total. */
 export function TotalFields({ value, error, onChange }: PerformanceFieldsProps<RecordedTotal>) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const profile = useCollection('profile');
   const today = useToday();

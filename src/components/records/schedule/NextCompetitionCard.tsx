@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { countDaysUntil, type CalendarDate } from '../../../domain/dates';
 import type { ScheduledCompetition } from '../../../domain/records/types';
+import { t } from '../../../i18n';
 import { formatDate, joinDetails } from '../../../i18n/formatText';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
@@ -13,7 +13,6 @@ import { formatCountdown } from './formatCountdown';
 type NextCompetitionCardProps = { competition: ScheduledCompetition; today: CalendarDate };
 
 export function NextCompetitionCard({ competition, today }: NextCompetitionCardProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, date, eventId, location } = competition;
   const dayCount = countDaysUntil(date, today);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { getMainEventId } from '../../../domain/profile';
 import type { ScheduledCompetition } from '../../../domain/records/types';
@@ -6,6 +5,7 @@ import { useCollectionStore } from '../../../hooks/useCollection';
 import { useProfile } from '../../../hooks/useProfile';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
 import { DateField } from '../../forms/DateField';
 import {
   createOptionalTextSchema,
@@ -24,7 +24,6 @@ const formSchema = v.object({
 });
 
 export function ScheduleFormSheet({ competition }: { competition?: ScheduledCompetition }) {
-  const { t } = useTranslation();
   const store = useCollectionStore('scheduledCompetitions');
   const eventId = useProfile(getMainEventId);
   const date = useToday();

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import compact from 'lodash/compact';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { getEvent } from '../../../data/events';
 import { countDaysUntil, parseCalendarDate, type CalendarDate } from '../../../domain/dates';
 import type { ScheduledCompetition } from '../../../domain/records/types';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { formatDate, joinDetails } from '../../../i18n/formatText';
 import { Badge } from '../../common/Badge';
 import { Fill, Row } from '../../common/Layout';
@@ -28,7 +28,6 @@ type ScheduleRowProps = {
 };
 
 export function ScheduleRow({ competition, today, isUpcoming }: ScheduleRowProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const { name, date, eventId, location } = competition;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
@@ -6,7 +5,9 @@ import { isRunning } from '../../../domain/timers/checkpoint';
 import { formatRemainingTime } from '../../../domain/timers/duration';
 import type { Phase } from '../../../domain/timers/phases';
 import type { IntervalRun } from '../../../domain/timers/types';
+import { useAnnounceChange } from '../../../hooks/useAnnounceChange';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { t } from '../../../i18n';
 import { Text } from '../../common/Text';
 import { useElapsedMs } from '../useElapsedMs';
 import { formatActivity, formatStepName, getStepColor } from './describePlan';
@@ -61,9 +62,9 @@ function RemainingTime({ run, phase, size }: CountdownRingProps & { size: number
 }
 
 export function CountdownRing({ run, phase }: CountdownRingProps) {
-  const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const size = isShortScreen ? 250 : 300;
+  useAnnounceChange(formatActivity(run.plan, phase));
   const status = phase.kind === 'work' ? formatStepName(phase) : t('timers.run.timeLeft');
 
   return (
@@ -82,7 +83,6 @@ export function CountdownRing({ run, phase }: CountdownRingProps) {
         align="center"
         numberOfLines={2}
         maxFontSizeMultiplier={1.1}
-        aria-live="polite"
       >
         {formatActivity(run.plan, phase)}
       </Activity>

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { formatElapsedTime } from '../../../domain/timers/duration';
 import { getItemCount, getPlanDurationMs } from '../../../domain/timers/phases';
 import type { IntervalPlan } from '../../../domain/timers/types';
 import { useCollectionStore } from '../../../hooks/useCollection';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { EmptyState } from '../../common/EmptyState';
@@ -13,7 +13,6 @@ import { formatPlanName } from './describePlan';
 import { useStartPlan } from './useStartPlan';
 
 export function FinishedRunView({ plan }: { plan: IntervalPlan }) {
-  const { t } = useTranslation();
   const store = useCollectionStore('intervalRun');
   const startPlan = useStartPlan();
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { isRunning } from '../../../domain/timers/checkpoint';
 import type { IntervalRun } from '../../../domain/timers/types';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { Fill, Row, Stack } from '../../common/Layout';
 import { Screen } from '../../common/Screen';
@@ -19,7 +19,6 @@ const RingArea = styled(Stack)`
 
 /** The screen of a started repeat or circuit timer. */
 export function IntervalRunView({ run }: { run: IntervalRun }) {
-  const { t } = useTranslation();
   const { plan } = run;
   const { togglePause, skipPhase, endRun } = useRunControls(run);
   const voiceAction = useVoiceAction();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { MAX_ROUND_COUNT } from '../../../domain/timers/settings';
+import { t } from '../../../i18n';
 import { IconBadge } from '../../common/Badge';
 import { ListRow } from '../../common/ListRow';
 import { StepperRow } from '../../forms/StepperRow';
@@ -16,6 +16,5 @@ export function AddRow(props: { title: string; onPress: () => void; testID: stri
 }
 
 export function RoundCountRow(props: { value: number; onChange: (roundCount: number) => void }) {
-  const { t } = useTranslation();
   return <StepperRow {...props} title={t('timers.plan.rounds')} min={1} max={MAX_ROUND_COUNT} />;
 }

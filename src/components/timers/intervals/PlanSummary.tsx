@@ -1,9 +1,9 @@
 import sumBy from 'lodash/sumBy';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { formatElapsedTime } from '../../../domain/timers/duration';
 import { getPlanDurationMs, listRoundSteps } from '../../../domain/timers/phases';
 import type { IntervalPlan } from '../../../domain/timers/types';
+import { t } from '../../../i18n';
 import type { ColorName } from '../../../theme/colors';
 import { Card } from '../../common/Card';
 import { Fill, Row, Stack } from '../../common/Layout';
@@ -25,7 +25,6 @@ const TimelineStep = styled.View<{ $color: ColorName }>`
 
 /** The duration of `plan`, above a timeline of one round. */
 export function PlanSummary({ plan }: { plan: IntervalPlan }) {
-  const { t } = useTranslation();
   const steps = listRoundSteps(plan);
   const roundDuration = formatElapsedTime(sumBy(steps, 'durationMs'));
 

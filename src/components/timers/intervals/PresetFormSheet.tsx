@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import type { RepeatPreset } from '../../../domain/timers/types';
 import { useCollectionStore } from '../../../hooks/useCollection';
 import { useRecordActions } from '../../../hooks/useRecordActions';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { t } from '../../../i18n';
 import { createRequiredTextSchema } from '../../forms/formSchemas';
 import { TextField } from '../../forms/TextField';
 import { FormSheet } from '../../sheets/FormSheet';
@@ -20,7 +20,6 @@ const formSchema = v.object({
 
 /** Saving `preset` also loads it into the timer. */
 export function PresetFormSheet({ preset, isNew }: { preset: RepeatPreset; isNew: boolean }) {
-  const { t } = useTranslation();
   const { saveRecord, deleteRecord } = useRecordActions(useCollectionStore('repeatPresets'));
   const [, updateRepeat] = useTimerSetting('repeat');
   const { id, name, ...repeat } = preset;

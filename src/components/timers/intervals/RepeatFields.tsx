@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { formatDuration } from '../../../domain/timers/duration';
 import { MAX_INTERVAL_COUNT } from '../../../domain/timers/settings';
 import type { Repeat } from '../../../domain/timers/types';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { getColor } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/IconButton';
@@ -25,7 +25,6 @@ const DurationBox = styled.View`
 `;
 
 export function RepeatFields({ value: { intervalsS, roundCount }, onChange }: RepeatFieldsProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
 
   function removeInterval(index: number) {

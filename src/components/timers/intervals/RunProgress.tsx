@@ -1,5 +1,4 @@
 import times from 'lodash/times';
-import { useTranslation } from 'react-i18next';
 import { formatElapsedTime, formatRemainingTime } from '../../../domain/timers/duration';
 import {
   findPhase,
@@ -9,6 +8,7 @@ import {
   type Phase,
 } from '../../../domain/timers/phases';
 import type { IntervalPlan, IntervalRun } from '../../../domain/timers/types';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { IconBadge } from '../../common/Badge';
 import { Card } from '../../common/Card';
@@ -22,7 +22,6 @@ import { formatActivity, getStepColor } from './describePlan';
 type RunProgressProps = { run: IntervalRun; phase: Phase };
 
 function RunStats({ run: { plan, checkpoint }, phase }: RunProgressProps) {
-  const { t } = useTranslation();
   const elapsedMs = Math.max(0, useElapsedMs(checkpoint) - LEAD_IN_MS);
   const remainingMs = getPlanDurationMs(plan) - elapsedMs;
   return (
@@ -41,7 +40,6 @@ function RunStats({ run: { plan, checkpoint }, phase }: RunProgressProps) {
 }
 
 function NextPhaseRow({ plan, phase }: { plan: IntervalPlan; phase: Phase }) {
-  const { t } = useTranslation();
   const nextPhase = findPhase(plan, phase.endMs);
   if (!nextPhase) {
     return (

@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
-import { useTranslation } from 'react-i18next';
 import { toCircuit } from '../../../domain/training/sessions';
 import type { Session } from '../../../domain/training/types';
 import { useCollection } from '../../../hooks/useCollection';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { IconBadge } from '../../common/Badge';
 import { ListCard } from '../../common/ListCard';
 import { ListRow } from '../../common/ListRow';
@@ -15,7 +15,6 @@ import { useStartCircuit } from '../useStartCircuit';
 type SavedCircuitsSheetProps = { sessions: Session[]; onSelect: (session: Session) => void };
 
 function SavedCircuitsSheet({ sessions, onSelect }: SavedCircuitsSheetProps) {
-  const { t } = useTranslation();
   const closeSheet = useCloseSheet();
 
   function selectSession(session: Session) {
@@ -45,7 +44,6 @@ function SavedCircuitsSheet({ sessions, onSelect }: SavedCircuitsSheetProps) {
 
 /** Starts a circuit session from the training library; renders nothing if there is none. */
 export function SavedCircuitsCard() {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const startCircuit = useStartCircuit();
   const sessions = useCollection('sessions').filter(({ type }) => type === 'circuit');

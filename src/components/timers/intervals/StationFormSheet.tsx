@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { DEFAULT_STATION } from '../../../domain/timers/settings';
 import type { Station } from '../../../domain/timers/types';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useShowToast } from '../../../hooks/useShowToast';
+import { t } from '../../../i18n';
 import { Fill, Row } from '../../common/Layout';
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../../forms/formSchemas';
 import { StepperRow } from '../../forms/StepperRow';
@@ -27,7 +27,6 @@ type StationFormSheetProps = {
 };
 
 export function StationFormSheet({ stations, index }: StationFormSheetProps) {
-  const { t } = useTranslation();
   const showToast = useShowToast();
   const [, updateCircuit] = useTimerSetting('circuit');
   const station = stations[index];

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../../domain/timers/duration';
 import type { Station } from '../../../domain/timers/types';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { ListRow } from '../../common/ListRow';
 import { NumberBadge } from '../../common/NumberBadge';
@@ -9,7 +9,6 @@ import { formatStationName } from './describePlan';
 type StationRowProps = { station: Station; index: number; onPress: () => void };
 
 export function StationRow({ station, index, onPress }: StationRowProps) {
-  const { t } = useTranslation();
   return (
     <ListRow
       testID={`station-${index}`}

@@ -1,18 +1,17 @@
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_PRESET_COUNT } from '../../../domain/timers/settings';
 import type { RepeatPreset } from '../../../domain/timers/types';
 import { useCollection } from '../../../hooks/useCollection';
 import { useServices } from '../../../hooks/useServices';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { useShowToast } from '../../../hooks/useShowToast';
+import { t } from '../../../i18n';
 import { useTimerSetting } from '../useTimerSetting';
 import { PresetFormSheet } from './PresetFormSheet';
 
 /** A preset is selected while the timer's settings equal it; among equals, the last one loaded. */
 export function useRepeatPresets() {
-  const { t } = useTranslation();
   const { createId } = useServices();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();

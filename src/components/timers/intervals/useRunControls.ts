@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { createStoppedCheckpoint, isRunning } from '../../../domain/timers/checkpoint';
 import { findPhase } from '../../../domain/timers/phases';
 import type { IntervalRun } from '../../../domain/timers/types';
 import { useShowToast } from '../../../hooks/useShowToast';
 import { useStores } from '../../../hooks/useStores';
+import { t } from '../../../i18n';
 
 export function useRunControls(run: IntervalRun) {
-  const { t } = useTranslation();
   const { collections, timerClock } = useStores();
   const showToast = useShowToast();
   const store = collections.intervalRun;

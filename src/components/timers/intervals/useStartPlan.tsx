@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { findPhase } from '../../../domain/timers/phases';
 import type { IntervalPlan } from '../../../domain/timers/types';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { useStores } from '../../../hooks/useStores';
+import { t } from '../../../i18n';
 import { ConfirmSheet } from '../../sheets/ConfirmSheet';
 
 export const TAB_BY_PLAN_KIND = { repeat: 'RepeatTimer', circuit: 'CircuitTimer' } as const;
 
 /** Returns a function that starts `plan` and opens its tab. It asks before replacing a run. */
 export function useStartPlan(): (plan: IntervalPlan) => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const { collections, timerClock } = useStores();

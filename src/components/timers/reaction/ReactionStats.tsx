@@ -1,6 +1,6 @@
 import mean from 'lodash/mean';
-import { useTranslation } from 'react-i18next';
 import { formatReactionTime } from '../../../domain/timers/reactionTime';
+import { t } from '../../../i18n';
 import { BLANK_TEXT } from '../../../i18n/formatText';
 import { Card } from '../../common/Card';
 import { StatRow } from '../../common/StatRow';
@@ -9,7 +9,6 @@ type ReactionStatsProps = { reactionsMs: number[]; countLabel: string; totalCoun
 
 /** The best and the mean of `reactionsMs`, and their count out of `totalCount`. */
 export function ReactionStats({ reactionsMs, countLabel, totalCount }: ReactionStatsProps) {
-  const { t } = useTranslation();
   const formatStat = (reactionMs: number) =>
     reactionsMs.length > 0 ? formatReactionTime(reactionMs) : BLANK_TEXT;
 

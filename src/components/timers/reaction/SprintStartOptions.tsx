@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../../domain/timers/duration';
 import type { SprintStartSettings } from '../../../domain/timers/types';
+import { t } from '../../../i18n';
 import { Chip } from '../../common/Chip';
 import { Fill, Row } from '../../common/Layout';
 import { ListCard } from '../../common/ListCard';
@@ -15,7 +15,6 @@ type OptionProps = {
 };
 
 export function StartModeRow({ settings: { isHandsFree, isFlashOn }, onChange }: OptionProps) {
-  const { t } = useTranslation();
   return (
     <Row $gap="sm">
       <Fill>
@@ -41,7 +40,6 @@ export function StartModeRow({ settings: { isHandsFree, isFlashOn }, onChange }:
 }
 
 export function PreparationCard({ settings, onChange }: OptionProps) {
-  const { t } = useTranslation();
   return (
     <ListCard>
       <StepperRow

@@ -1,8 +1,8 @@
 import mean from 'lodash/mean';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { formatReactionTime } from '../../../domain/timers/reactionTime';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { t } from '../../../i18n';
 import type { ColorName } from '../../../theme/colors';
 import { Card } from '../../common/Card';
 import { Fill, Row, Stack } from '../../common/Layout';
@@ -28,7 +28,6 @@ const Bar = styled.View<{ $fraction: number; $color: ColorName }>`
 
 /** The mean of a finished set of trials, above one bar for each. */
 export function TrialResults({ reactionsMs }: { reactionsMs: number[] }) {
-  const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const bestMs = Math.min(...reactionsMs);
   const worstMs = Math.max(...reactionsMs);

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { isRunning } from '../../../domain/timers/checkpoint';
 import type { Stopwatch } from '../../../domain/timers/types';
+import { t } from '../../../i18n';
 import { TouchDownButton } from './TouchDownButton';
 import { useStopwatchActions } from './useStopwatchActions';
 
 /** Starts, then stops, then resets both lanes of a dual `stopwatch`. */
 export function BothLanesButton({ stopwatch }: { stopwatch: Stopwatch }) {
-  const { t } = useTranslation();
   const { startLanes, stopLanes, resetStopwatch } = useStopwatchActions();
 
   function getAction() {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { StopwatchLane } from '../../../domain/timers/types';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { Card } from '../../common/Card';
 import { Row, Stack } from '../../common/Layout';
@@ -20,7 +20,6 @@ const Container = styled(Card)`
 
 /** One half of the dual stopwatch. */
 export function LaneCard({ lane }: { lane: StopwatchLane }) {
-  const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const { laneNumber, checkpoint, lapsMs } = lane;
 

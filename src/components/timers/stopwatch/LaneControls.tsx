@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { isRunning } from '../../../domain/timers/checkpoint';
 import { canRecordLap, canStartLane } from '../../../domain/timers/stopwatch';
 import type { StopwatchLane } from '../../../domain/timers/types';
+import { t } from '../../../i18n';
 import { Fill, Row } from '../../common/Layout';
 import { TouchDownButton } from './TouchDownButton';
 import { useStopwatchActions } from './useStopwatchActions';
@@ -15,7 +15,6 @@ const MainColumn = styled(Fill)`
 
 /** Stop beside Start or Lap. A single stopwatch that has stopped offers Reset instead of Stop. */
 export function LaneControls({ lane, isDual }: { lane: StopwatchLane; isDual: boolean }) {
-  const { t } = useTranslation();
   const { startLanes, recordLaps, stopLanes, resetStopwatch } = useStopwatchActions();
   const { laneNumber } = lane;
   const isLaneRunning = isRunning(lane);

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { formatStopwatchTime, listLaps, type Lap } from '../../../domain/timers/stopwatch';
+import { t } from '../../../i18n';
 import { getColor } from '../../../theme/colors';
 import { Fill, Row } from '../../common/Layout';
 import { Text } from '../../common/Text';
@@ -26,7 +26,6 @@ const TotalCell = styled(Cell)`
 `;
 
 export function LapHeader() {
-  const { t } = useTranslation();
   return (
     <Line $gap="sm" accessible>
       <Fill>
@@ -41,7 +40,6 @@ export function LapHeader() {
 }
 
 export function LapRow({ lap: { lapNumber, lapMs, totalMs, extreme } }: { lap: Lap }) {
-  const { t } = useTranslation();
   const color = extreme ? EXTREME_COLORS[extreme] : 'text';
   return (
     <BorderedLine testID={`lap-${lapNumber}`} $gap="sm" accessible>

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { saveRun } from '../../../domain/timers/stopwatch';
 import type { StopwatchRun } from '../../../domain/timers/types';
 import { useCollectionStore } from '../../../hooks/useCollection';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { t } from '../../../i18n';
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../../forms/formSchemas';
 import { TextField } from '../../forms/TextField';
 import { FormSheet } from '../../sheets/FormSheet';
@@ -11,7 +11,6 @@ import { FormSheet } from '../../sheets/FormSheet';
 const formSchema = v.object({ name: createOptionalTextSchema(MAX_NAME_LENGTH) });
 
 export function RunNameSheet({ run }: { run: StopwatchRun }) {
-  const { t } = useTranslation();
   const store = useCollectionStore('stopwatchRuns');
   const form = useSchemaForm(formSchema, { name: run.name ?? '' });
 

@@ -1,6 +1,5 @@
 import mean from 'lodash/mean';
 import round from 'lodash/round';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { removeRecord } from '../../../domain/lists';
 import { formatStopwatchTime, listLaps, restoreRun } from '../../../domain/timers/stopwatch';
@@ -9,6 +8,7 @@ import { useCollection, useCollectionStore } from '../../../hooks/useCollection'
 import { useShare } from '../../../hooks/useShare';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
 import { useShowToast } from '../../../hooks/useShowToast';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
@@ -25,7 +25,6 @@ const styles = StyleSheet.create({
 });
 
 function LaneSummary({ lane, isDual }: { lane: LaneLaps; isDual: boolean }) {
-  const { t } = useTranslation();
   const { laneNumber, lapsMs } = lane;
   const totalLabel = isDual
     ? t('timers.stopwatch.lane', { laneNumber })
@@ -50,7 +49,6 @@ function LaneSummary({ lane, isDual }: { lane: LaneLaps; isDual: boolean }) {
 
 /** The laps of one history entry. `initialRun` is displayed while the sheet closes after Delete. */
 export function RunSheet({ initialRun }: { initialRun: StopwatchRun }) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const showToast = useShowToast();

@@ -1,8 +1,8 @@
 import sum from 'lodash/sum';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { isRunning } from '../../../domain/timers/checkpoint';
 import type { StopwatchLane } from '../../../domain/timers/types';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { IconBadge } from '../../common/Badge';
 import { Card } from '../../common/Card';
@@ -25,7 +25,6 @@ const LapCard = styled(Card)`
 `;
 
 export function SingleLane({ lane }: { lane: StopwatchLane }) {
-  const { t } = useTranslation();
   const { checkpoint, lapsMs } = lane;
 
   return (

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { analyzeRun } from '../../../domain/training/analyzeRun';
 import type { RunSplit } from '../../../domain/training/types';
+import { t } from '../../../i18n';
 import { EmptyState } from '../../common/EmptyState';
 import { Notice } from '../../common/Notice';
 import { VirtualList } from '../../common/VirtualList';
@@ -12,7 +12,6 @@ type AnalysisListProps = { splits: RunSplit[]; onEdit: (index: number) => void }
 
 /** The analysis of `splits`, followed by one row for each. */
 export const AnalysisList = memo(function AnalysisList({ splits, onEdit }: AnalysisListProps) {
-  const { t } = useTranslation();
   const analysis = analyzeRun(splits);
   const rows = splits.map((split, index) => ({ id: String(index), split, index }));
   const summary = analysis ? (

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { getElement } from '../../../domain/lists';
 import { formatTime } from '../../../domain/marks/formatMark';
 import type { RunAnalysis } from '../../../domain/training/analyzeRun';
+import { t } from '../../../i18n';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/tokens';
 import { PaceChart } from '../../charts/PaceChart';
@@ -27,7 +27,6 @@ type FigureCardProps = {
 };
 
 function FigureCard({ name, value, detail, tone, color }: FigureCardProps) {
-  const { t } = useTranslation();
   return (
     <CompactCard testID={`analysis-${name}`} $tone={tone} accessible>
       <Text variant="label">{t(`training.analysis.${name}`)}</Text>
@@ -48,7 +47,6 @@ function FigureCard({ name, value, detail, tone, color }: FigureCardProps) {
 }
 
 export function AnalysisSummary({ analysis }: { analysis: RunAnalysis }) {
-  const { t } = useTranslation();
   const { paces, meanPace, fastestIndex, slowestIndex } = analysis;
   const distance = formatDistance(analysis.paceDistanceM);
   const fade = describeFade(analysis.fadePercent);

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { ChipGroup } from '../../common/ChipGroup';
 import { formatDistance } from '../formatSession';
 import { DistanceSheet } from './DistanceSheet';
@@ -12,7 +12,6 @@ const COMMON_DISTANCES_M = [60, 100, 150, 200, 300, 400, 600, 800, 1000];
 type DistanceChipsProps = { value: number; onChange: (distanceM: number) => void };
 
 export const DistanceChips = memo(function DistanceChips({ value, onChange }: DistanceChipsProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const label = t('training.analysis.splitDistance');
   const distanceOptions = sortBy(union(COMMON_DISTANCES_M, [value])).map((distanceM) => ({

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { MAX_DISTANCE_M } from '../../../domain/training/limits';
+import { t } from '../../../i18n';
 import { NumberSheet } from '../../keypad/NumberSheet';
 
 type DistanceSheetProps = {
@@ -9,7 +9,6 @@ type DistanceSheetProps = {
 };
 
 export function DistanceSheet(props: DistanceSheetProps) {
-  const { t } = useTranslation();
   return (
     <NumberSheet unit={t('training.fields.distanceM')} min={1} max={MAX_DISTANCE_M} {...props} />
   );

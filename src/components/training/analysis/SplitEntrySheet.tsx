@@ -1,12 +1,12 @@
 import range from 'lodash/range';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { formatTime } from '../../../domain/marks/formatMark';
 import { analyzeRun } from '../../../domain/training/analyzeRun';
 import { MAX_SPLIT_COUNT } from '../../../domain/training/limits';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { Notice } from '../../common/Notice';
 import { ConfirmSheet } from '../../sheets/ConfirmSheet';
 import { Sheet } from '../../sheets/Sheet';
@@ -25,7 +25,6 @@ function getRowLayout(_data: unknown, index: number) {
 
 /** Edits the stored splits with the calculator's entry rules, starting at `initialIndex`. */
 export function SplitEntrySheet({ initialIndex }: { initialIndex: number }) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const listRef = useRef<FlatList<number>>(null);

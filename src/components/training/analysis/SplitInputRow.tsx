@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { formatTime } from '../../../domain/marks/formatMark';
 import type { Mark } from '../../../domain/marks/types';
 import { createSplitDiscipline } from '../../../domain/training/runSplits';
 import { useRowInput, type EntryStore } from '../../../hooks/useMarkEntry';
+import { t } from '../../../i18n';
 import { formatRangeWarning } from '../../../i18n/formatRangeWarning';
 import type { ColorName } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/tokens';
@@ -52,7 +52,6 @@ export const SplitInputRow = memo(function SplitInputRow({
   onSelect,
   onDelete,
 }: SplitInputRowProps) {
-  const { t } = useTranslation();
   const { isActive, input } = useRowInput(entryStore, index);
   const discipline = createSplitDiscipline(distanceM);
   const error = input?.error && t(`marks.errors.${input.error}`);

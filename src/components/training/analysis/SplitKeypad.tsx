@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../../i18n';
 import { Keypad, type KeypadProps } from '../../keypad/Keypad';
 import { createSeparatorKey } from '../../keypad/keys';
 
@@ -9,7 +9,6 @@ type SplitKeypadProps = Pick<KeypadProps, 'onCharacter' | 'onBackspace' | 'onEnt
 
 /** Pass stable callbacks, so that typing does not re-render the keys. */
 export const SplitKeypad = memo(function SplitKeypad({ onDone, ...keypadProps }: SplitKeypadProps) {
-  const { t } = useTranslation();
   return (
     <Keypad
       {...keypadProps}

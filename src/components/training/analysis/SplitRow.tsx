@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { getElement } from '../../../domain/lists';
 import { formatTime } from '../../../domain/marks/formatMark';
 import type { RunAnalysis } from '../../../domain/training/analyzeRun';
 import { createSplitDiscipline } from '../../../domain/training/runSplits';
 import type { RunSplit } from '../../../domain/training/types';
+import { t } from '../../../i18n';
 import { formatRangeWarning } from '../../../i18n/formatRangeWarning';
 import { joinDetails } from '../../../i18n/formatText';
 import { ListRow } from '../../common/ListRow';
@@ -20,7 +20,6 @@ type SplitRowProps = {
 };
 
 export function SplitRow({ split, index, analysis, onPress }: SplitRowProps) {
-  const { t } = useTranslation();
   const extreme = analysis && findExtreme(analysis, index);
   const paceText =
     analysis &&

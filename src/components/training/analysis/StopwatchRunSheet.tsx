@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listAnalyzableLanes, omitRecoveryLaps } from '../../../domain/training/runSplits';
 import { useCollection } from '../../../hooks/useCollection';
 import { useCloseSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { EmptyState } from '../../common/EmptyState';
 import { ListCard } from '../../common/ListCard';
@@ -16,7 +16,6 @@ import { formatLaneTotal, formatRunStart } from '../../timers/stopwatch/describe
 
 /** Asks for one lane of the stopwatch history. */
 export function StopwatchRunSheet({ onSelect }: { onSelect: (lapsMs: number[]) => void }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const closeSheet = useCloseSheet();
   const lanes = listAnalyzableLanes(useCollection('stopwatchRuns'));

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { MAX_SPLIT_COUNT } from '../../../domain/training/limits';
 import { convertLaps, getDefaultDistance } from '../../../domain/training/runSplits';
@@ -6,6 +5,7 @@ import type { RunSplit } from '../../../domain/training/types';
 import { useCollection, useCollectionStore } from '../../../hooks/useCollection';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { useStores } from '../../../hooks/useStores';
+import { t } from '../../../i18n';
 import { formatDistance } from '../formatSession';
 import { DistanceSheet } from './DistanceSheet';
 import { SplitEntrySheet } from './SplitEntrySheet';
@@ -13,7 +13,6 @@ import { StopwatchRunSheet } from './StopwatchRunSheet';
 
 /** Actions on the stored splits. Those that replace all splits offer Undo. */
 export function useSplitActions() {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { showToast, hideToast } = useStores().toast;
   const store = useCollectionStore('runSplits');

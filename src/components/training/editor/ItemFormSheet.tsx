@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { SessionItem, SessionType } from '../../../domain/training/types';
 import { useProfile } from '../../../hooks/useProfile';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { t } from '../../../i18n';
 import { Fill, Row } from '../../common/Layout';
 import { TextField } from '../../forms/TextField';
 import { FormSheet } from '../../sheets/FormSheet';
@@ -18,7 +18,6 @@ type ItemFormSheetProps = {
 };
 
 export function ItemFormSheet({ type, item, ...sheetProps }: ItemFormSheetProps) {
-  const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
   const form = useSchemaForm(createItemSchema(type, item, units), toFormValues(item, units));
   const { rows, requiredFields } = ITEM_FORMS[type];

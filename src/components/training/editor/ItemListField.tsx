@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { MAX_ITEM_COUNT } from '../../../domain/training/limits';
 import { replaceElement } from '../../../domain/training/replaceElement';
 import { swapWithNext } from '../../../domain/training/sessions';
 import type { SessionItem, SessionType } from '../../../domain/training/types';
 import { useProfile } from '../../../hooks/useProfile';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { Fill, Row } from '../../common/Layout';
 import { ListCard } from '../../common/ListCard';
@@ -25,7 +25,6 @@ type ItemListFieldProps = {
 
 /** A form field that adds, edits, reorders and deletes the items of a session. */
 export function ItemListField({ type, value: items, error, onChange }: ItemListFieldProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const units = useProfile((profile) => profile.units);
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { findEqualSession } from '../../../domain/training/sessions';
 import type { SessionContent } from '../../../domain/training/types';
 import { useCollection, useCollectionStore } from '../../../hooks/useCollection';
@@ -6,13 +5,13 @@ import { useRecordActions } from '../../../hooks/useRecordActions';
 import { useServices } from '../../../hooks/useServices';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { useShowToast } from '../../../hooks/useShowToast';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { Fill, Row } from '../../common/Layout';
 import { AddToScheduleSheet } from '../schedule/AddToScheduleSheet';
 
 /** Save and Schedule. Both reuse a library session equal to `content` instead of adding a copy. */
 export function GeneratedRunActions({ content }: { content: SessionContent }) {
-  const { t } = useTranslation();
   const { createId } = useServices();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();

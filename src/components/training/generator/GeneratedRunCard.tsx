@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { formatDuration } from '../../../domain/timers/duration';
 import type { RunPattern } from '../../../domain/training/runPatterns';
 import type { RecoveryType, SessionContent, SessionItem } from '../../../domain/training/types';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { getColor } from '../../../theme/colors';
 import { spacing } from '../../../theme/tokens';
@@ -39,7 +39,6 @@ function formatRecoveryRange(items: SessionItem[]): string {
 }
 
 export function GeneratedRunCard({ pattern, session, recoveryType }: GeneratedRunCardProps) {
-  const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const maxDistanceM = Math.max(...pattern.distancesM);
 

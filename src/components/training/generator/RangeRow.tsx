@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { setBound, type NumberRange, type RunRanges } from '../../../domain/training/generateRun';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { Row } from '../../common/Layout';
 import { ListRow } from '../../common/ListRow';
@@ -26,7 +26,6 @@ const BoundButton = styled(Button)`
 
 /** Edits the bounds of `ranges[name]`. */
 export function RangeRow({ name, ranges, onChange }: RangeRowProps) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const range = ranges[name];
   const title = t(`training.generator.ranges.${name}`);

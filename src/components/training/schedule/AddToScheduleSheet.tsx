@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import type { CalendarDate } from '../../../domain/dates';
 import { addCalendarWeeks } from '../../../domain/training/calendar';
@@ -11,6 +10,7 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useServices } from '../../../hooks/useServices';
 import { useShowToast } from '../../../hooks/useShowToast';
 import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
 import { formatDate } from '../../../i18n/formatText';
 import { ListCard } from '../../common/ListCard';
 import { DateField } from '../../forms/DateField';
@@ -31,7 +31,6 @@ type AddToScheduleSheetProps = {
 };
 
 export function AddToScheduleSheet({ session, initialDate }: AddToScheduleSheetProps) {
-  const { t } = useTranslation();
   const { createId } = useServices();
   const showToast = useShowToast();
   const today = useToday();

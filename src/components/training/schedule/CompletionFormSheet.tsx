@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import type { ResolvedScheduledSession } from '../../../domain/training/schedule';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { t } from '../../../i18n';
 import { createOptionalTextSchema, MAX_NOTE_LENGTH } from '../../forms/formSchemas';
 import { TextField } from '../../forms/TextField';
 import { FormSheet } from '../../sheets/FormSheet';
@@ -12,7 +12,6 @@ const formSchema = v.object({ note: createOptionalTextSchema(MAX_NOTE_LENGTH) })
 
 /** Marks `scheduledSession` as done with a note, or edits the note of a done session. */
 export function CompletionFormSheet({ scheduledSession, session }: ResolvedScheduledSession) {
-  const { t } = useTranslation();
   const { markDone } = useScheduledSessionActions({ scheduledSession, session });
   const form = useSchemaForm(formSchema, { note: scheduledSession.completion?.note ?? '' });
   return (

@@ -1,9 +1,9 @@
 import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { CalendarDate } from '../../../domain/dates';
 import { DAYS_PER_WEEK } from '../../../domain/training/calendar';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../theme/tokens';
 import { Icon } from '../../common/Icon';
@@ -42,7 +42,6 @@ export const DayCell = memo(function DayCell({
   isToday,
   onSelect,
 }: DayCellProps) {
-  const { t } = useTranslation();
   return (
     <Container
       testID={`day-${date}`}

@@ -1,10 +1,11 @@
 import groupBy from 'lodash/groupBy';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { CalendarDate } from '../../../domain/dates';
 import { addCalendarMonths, getMonth, getMonthWeeks } from '../../../domain/training/calendar';
+import { useAnnounceChange } from '../../../hooks/useAnnounceChange';
 import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
@@ -63,17 +64,17 @@ export function MonthCalendar({
   activities,
   onSelect,
 }: MonthCalendarProps) {
-  const { t } = useTranslation();
   const today = useToday();
   const month = getMonth(selectedDate);
   const weeks = useMemo(() => getMonthWeeks(month), [month]);
+  useAnnounceChange(formatMonth(selectedDate));
   const activitiesByDate = groupBy(activities, 'date');
 
   return (
     <Container>
       <Header>
         <Fill>
-          <Text testID="calendar-month" variant="title" role="heading" aria-live="polite">
+          <Text testID="calendar-month" variant="title" role="heading">
             {formatMonth(selectedDate)}
           </Text>
           <Text variant="caption" color="muted">

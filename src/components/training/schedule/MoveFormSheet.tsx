@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import type { CalendarDate } from '../../../domain/dates';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { t } from '../../../i18n';
 import { DateField } from '../../forms/DateField';
 import { FormSheet } from '../../sheets/FormSheet';
 import { formatWeekday } from './formatCalendar';
@@ -15,7 +15,6 @@ type MoveFormSheetProps = {
 };
 
 export function MoveFormSheet({ name, date, onSubmit }: MoveFormSheetProps) {
-  const { t } = useTranslation();
   const form = useSchemaForm(formSchema, { date });
   return (
     <FormSheet

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../../domain/dates';
 import { getMonth } from '../../../domain/training/calendar';
 import { useCollection } from '../../../hooks/useCollection';
+import { t } from '../../../i18n';
 import { IconBadge } from '../../common/Badge';
 import { ListCard } from '../../common/ListCard';
 import { ListRow } from '../../common/ListRow';
@@ -17,7 +17,6 @@ type ScheduleViewProps = { selectedDate: CalendarDate; onSelect: (date: Calendar
 
 /** The month calendar, and the competitions and sessions of `selectedDate`. */
 export function ScheduleView({ selectedDate, onSelect }: ScheduleViewProps) {
-  const { t } = useTranslation();
   const month = getMonth(selectedDate);
   const scheduledSessions = useScheduledSessions(month);
   const competitions = useCollection('scheduledCompetitions').filter(

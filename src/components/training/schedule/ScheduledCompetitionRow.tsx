@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { getEvent } from '../../../data/events';
 import type { ScheduledCompetition } from '../../../domain/records/types';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { ListRow } from '../../common/ListRow';
 import { ActivityBadge } from '../ActivityBadge';
 
 export function ScheduledCompetitionRow({ competition }: { competition: ScheduledCompetition }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, eventId, location } = competition;
   return (

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { findLaterRepeats, type ResolvedScheduledSession } from '../../../domain/training/schedule';
 import { useCollection } from '../../../hooks/useCollection';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { MenuSheet } from '../../sheets/MenuSheet';
 import { ActionBar } from '../ActionBar';
 import { formatDay } from './formatCalendar';
@@ -11,7 +11,6 @@ import { useScheduledSessionActions } from './useScheduledSessionActions';
 
 /** Each action closes the enclosing `ScheduledSessionSheet`, whose props would be stale. */
 export function ScheduledSessionActionBar({ scheduledSession, session }: ResolvedScheduledSession) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();

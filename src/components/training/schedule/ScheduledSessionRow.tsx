@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { ResolvedScheduledSession } from '../../../domain/training/schedule';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { RowIconButton } from '../../common/RowIconButton';
 import { SessionRow } from '../sessions/SessionRow';
 import { StartCircuitButton } from '../sessions/StartCircuitButton';
@@ -8,7 +8,6 @@ import { ScheduledSessionSheet } from './ScheduledSessionSheet';
 import { useScheduledSessionActions } from './useScheduledSessionActions';
 
 export function ScheduledSessionRow({ scheduledSession, session }: ResolvedScheduledSession) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { markDone, markNotDone } = useScheduledSessionActions({ scheduledSession, session });
   const isDone = scheduledSession.completion !== undefined;

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { ResolvedScheduledSession } from '../../../domain/training/schedule';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
@@ -15,7 +15,6 @@ import { ScheduledSessionActionBar } from './ScheduledSessionActionBar';
 
 /** A scheduled session and its actions. */
 export function ScheduledSessionSheet({ scheduledSession, session }: ResolvedScheduledSession) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const { completion } = scheduledSession;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../../domain/dates';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { Sheet } from '../../sheets/Sheet';
 import { NewSessionSheet } from '../sessions/NewSessionSheet';
@@ -12,7 +12,6 @@ import { formatDay } from './formatCalendar';
 
 /** Asks which session, from the library or new, to schedule on `date`. */
 export function SessionPickerSheet({ date }: { date: CalendarDate }) {
-  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
 

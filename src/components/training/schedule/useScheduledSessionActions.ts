@@ -1,7 +1,6 @@
 import differenceBy from 'lodash/differenceBy';
 import omit from 'lodash/omit';
 import unionBy from 'lodash/unionBy';
-import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../../domain/dates';
 import {
   completeScheduledSession,
@@ -11,6 +10,7 @@ import type { ScheduledSession } from '../../../domain/training/types';
 import { useCollectionSelector, useCollectionStore } from '../../../hooks/useCollection';
 import { useRecordActions } from '../../../hooks/useRecordActions';
 import { useShowToast } from '../../../hooks/useShowToast';
+import { t } from '../../../i18n';
 import { formatDate } from '../../../i18n/formatText';
 
 /** Actions on one scheduled session. Each returns false if it changed nothing. */
@@ -18,7 +18,6 @@ export function useScheduledSessionActions({
   scheduledSession,
   session,
 }: ResolvedScheduledSession) {
-  const { t } = useTranslation();
   const showToast = useShowToast();
   const store = useCollectionStore('scheduledSessions');
   const { saveRecord } = useRecordActions(store);

@@ -1,17 +1,16 @@
 import difference from 'lodash/difference';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { removeRecord } from '../../../domain/lists';
 import { findPlannedSessions } from '../../../domain/training/schedule';
 import type { Session } from '../../../domain/training/types';
 import { useCollectionStore } from '../../../hooks/useCollection';
+import { t } from '../../../i18n';
 import { ConfirmSheet } from '../../sheets/ConfirmSheet';
 
 type DeleteSessionSheetProps = { session: Session; onDeleted: () => void };
 
 /** Asks before deleting `session` and those of its scheduled sessions that are not done. */
 export function DeleteSessionSheet({ session, onDeleted }: DeleteSessionSheetProps) {
-  const { t } = useTranslation();
   const sessionStore = useCollectionStore('sessions');
   const scheduleStore = useCollectionStore('scheduledSessions');
   const [plannedSessions] = useState(() =>

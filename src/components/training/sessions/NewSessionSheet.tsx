@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../../domain/dates';
 import { SESSION_TYPES, type SessionType } from '../../../domain/training/types';
 import { useServices } from '../../../hooks/useServices';
 import { useCloseSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { ListCard } from '../../common/ListCard';
 import { ListRow } from '../../common/ListRow';
 import { Sheet } from '../../sheets/Sheet';
@@ -11,7 +11,6 @@ import { ActivityBadge } from '../ActivityBadge';
 
 /** Asks for a session type and opens its editor, passing `scheduleDate` on. */
 export function NewSessionSheet({ scheduleDate }: { scheduleDate?: CalendarDate }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { createId } = useServices();
   const closeSheet = useCloseSheet();

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { searchSessions } from '../../../domain/training/sessions';
 import { SESSION_TYPES, type Session } from '../../../domain/training/types';
 import { useCollection } from '../../../hooks/useCollection';
+import { t } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { EmptyState } from '../../common/EmptyState';
 import { Fill } from '../../common/Layout';
@@ -18,7 +18,6 @@ const Container = styled(Fill)`
 
 /** The library, grouped by session type. */
 export function SessionList({ renderRow }: { renderRow: (session: Session) => ReactElement }) {
-  const { t } = useTranslation();
   const sessions = useCollection('sessions');
   const [query, setQuery] = useState('');
   const matches = searchSessions(sessions, query);

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { Session } from '../../../domain/training/types';
 import { useServices } from '../../../hooks/useServices';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
+import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { Sheet } from '../../sheets/Sheet';
 import { ActionBar } from '../ActionBar';
@@ -12,7 +12,6 @@ import { SessionDetails } from './SessionDetails';
 
 /** A library session and its actions. */
 export function SessionSheet({ session }: { session: Session }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { createId } = useServices();
   const openSheet = useOpenSheet();

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../../domain/timers/duration';
 import { fromKilograms } from '../../../domain/training/loads';
 import { calculateTotals } from '../../../domain/training/sessions';
 import type { SessionContent } from '../../../domain/training/types';
 import { useProfile } from '../../../hooks/useProfile';
+import { t } from '../../../i18n';
 import { BLANK_TEXT } from '../../../i18n/formatText';
 import { StatRow } from '../../common/StatRow';
 import { formatDistance } from '../formatSession';
@@ -16,7 +16,6 @@ const STAT_NAMES = {
 } as const;
 
 export function SessionStats({ session }: { session: SessionContent }) {
-  const { t } = useTranslation();
   const units = useProfile((profile) => profile.units);
   const { setCount, repCount, distanceM, durationS, loadKg } = calculateTotals(session);
   const values = {

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { toCircuit } from '../../../domain/training/sessions';
 import type { SessionContent } from '../../../domain/training/types';
+import { t } from '../../../i18n';
 import { RowIconButton } from '../../common/RowIconButton';
 import { useStartCircuit } from '../../timers/useStartCircuit';
 
 type StartCircuitButtonProps = { session: SessionContent; isLast?: boolean };
 
 export function StartCircuitButton({ session, isLast }: StartCircuitButtonProps) {
-  const { t } = useTranslation();
   const startCircuit = useStartCircuit();
   return (
     <RowIconButton
