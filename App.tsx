@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppThemeProvider } from './src/components/common/AppThemeProvider';
@@ -15,7 +15,7 @@ import { fontAssets } from './src/theme/fontAssets';
 
 type AppProps = {
   services: Services;
-  /** Called once fonts and stored data have loaded. */
+  /** Called once the first screen has rendered. */
   onReady?: () => void;
 };
 
@@ -25,9 +25,11 @@ export function App({ services, onReady }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isReady = isDataLoaded && (areFontsLoaded || fontError !== null);
 
-  useEffect(() => {
-    if (isReady) onReady?.();
-  }, [isReady, onReady]);
+  function handleFirstScreen() {
+    onReady?.();
+    // The remaining collections can be large, so they load after the first screen is drawn.
+    setTimeout(() => void stores.synchronizeStorage(), 0);
+  }
 
   if (!isReady) return null;
 
@@ -35,12 +37,11 @@ export function App({ services, onReady }: AppProps) {
     <ServicesContext value={services}>
       <StoresContext value={stores}>
         <TimerEffects />
-
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppThemeProvider>
               <ErrorBoundary onReset={stores.sheets.removeAllSheets}>
-                <RootNavigator />
+                <RootNavigator onReady={handleFirstScreen} />
               </ErrorBoundary>
             </AppThemeProvider>
           </SafeAreaProvider>

@@ -12,7 +12,7 @@ export function createStorage(values = {}, items = {}) {
 export async function launchPersistence(storage) {
   const onReadOnlyUpdate = jest.fn();
   const persistence = createPersistence(storage, onReadOnlyUpdate);
-  await persistence.synchronize();
+  await persistence.synchronizeStorage();
 
   return {
     ...persistence,

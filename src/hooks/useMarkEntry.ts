@@ -6,6 +6,7 @@ import {
   commitInput,
   createEntryState,
   findFirstBlankIndex,
+  getRowInput,
   pressBackspace,
   pressEnter,
   selectRow,
@@ -70,6 +71,6 @@ export function useMarkEntry({ rows, initialIndex, onCommit }: MarkEntryOptions)
 export function useRowInput(entryStore: EntryStore, index: number) {
   return {
     isActive: useStore(entryStore, (state) => state.activeIndex === index),
-    input: useStore(entryStore, (state) => (state.activeIndex === index ? state.input : null)),
+    input: useStore(entryStore, (state) => getRowInput(state, index)),
   };
 }

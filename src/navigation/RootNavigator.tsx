@@ -11,6 +11,7 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { ReverseScreen } from '../screens/reverse/ReverseScreen';
 import { isReadOnly } from '../stores/createCollectionStore';
 import { competitionRoutes } from './competitionRoutes';
+import { DataBoundary } from './DataBoundary';
 import { profileRoutes } from './profileRoutes';
 import { recordRoutes } from './recordRoutes';
 import { referenceRoutes } from './referenceRoutes';
@@ -34,10 +35,11 @@ const rootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     NewUser: { if: useNeedsOnboarding, screens: { Onboarding: OnboardingScreen } },
+    Launch: { if: useIsOnboarded, screens: { Home: HomeScreen } },
     Main: {
       if: useIsOnboarded,
+      screenLayout: ({ children }) => <DataBoundary>{children}</DataBoundary>,
       screens: {
-        Home: HomeScreen,
         CalculatorList: CalculatorListScreen,
         Calculator: CalculatorScreen,
         Reverse: ReverseScreen,
@@ -60,12 +62,13 @@ declare module '@react-navigation/core' {
 
 const RootStack = rootStack.getComponent();
 
-export function RootNavigator() {
+export function RootNavigator({ onReady }: { onReady: () => void }) {
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
+      onReady={onReady}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <SheetHost>

@@ -48,7 +48,7 @@ export function createBackupOperations(
   }
 
   function resetStore<Name extends CollectionName>(name: Name, value?: CollectionValues[Name]) {
-    if (value !== undefined) stores[name].reset(value);
+    if (value !== undefined) stores[name].resetValue(value);
   }
 
   /** Includes unsaved changes, and never rejects: an export matters most when storage fails. */

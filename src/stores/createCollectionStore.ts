@@ -14,14 +14,14 @@ export type CollectionStore<T> = Omit<StoreApi<CollectionState<T>>, 'setState'> 
   update: (getNextValue: (value: T) => T) => boolean;
 };
 
-/** Adds the methods that only `createPersistence` calls. It serializes `load` and `flush`. */
+/** Adds the methods that only `createPersistence` calls. It serializes `loadValue` and `flushValue`. */
 export type ManagedCollectionStore<T> = CollectionStore<T> & {
   /** Reads the stored value, unless an earlier read has succeeded. */
-  load: () => Promise<void>;
+  loadValue: () => Promise<void>;
   /** Writes the value if it has changed since the last successful write. */
-  flush: () => Promise<void>;
+  flushValue: () => Promise<void>;
   /** Adopts `storedValue`, which storage already holds, and drops unsaved changes and errors. */
-  reset: (storedValue: T) => void;
+  resetValue: (storedValue: T) => void;
   /** Clears a `corrupt` error and schedules the write that moves the text to a recovery key. */
   dismissCorruptError: () => void;
   /** Returns the value as of the last successful read or write. */
@@ -68,7 +68,7 @@ export function createCollectionStore<T>(
     return true;
   }
 
-  async function load() {
+  async function loadValue() {
     if (!isReadOnly(store.getState())) return;
 
     const { value: storedValue, error } = await repository.read();
@@ -80,7 +80,7 @@ export function createCollectionStore<T>(
     setState({ value, isLoaded: true, readError: error });
   }
 
-  async function flush() {
+  async function flushValue() {
     const state = store.getState();
     if (!hasUnsavedChanges || isReadOnly(state)) return;
 
@@ -91,7 +91,7 @@ export function createCollectionStore<T>(
     if (writeError !== state.writeError) setState({ writeError });
   }
 
-  function reset(storedValue: T) {
+  function resetValue(storedValue: T) {
     savedValue = storedValue;
     hasUnsavedChanges = false;
     repository.clearUnparsedText();
@@ -105,9 +105,9 @@ export function createCollectionStore<T>(
   return {
     ...store,
     update,
-    load,
-    flush,
-    reset,
+    loadValue,
+    flushValue,
+    resetValue,
     dismissCorruptError,
     getSavedValue: () => savedValue,
     getUnparsedText: repository.getUnparsedText,

@@ -73,7 +73,7 @@ describe('after a failed write', () => {
   test('reports the error until a write succeeds', async () => {
     expect(app.getErrors()).toEqual([{ collectionName: 'resultSets', error: 'write-failed' }]);
 
-    await app.synchronize();
+    await app.synchronizeStorage();
 
     expect(app.getErrors()).toEqual([]);
   });
@@ -101,7 +101,7 @@ describe('after a failed read', () => {
   });
 
   test('loads the stored value on retry', async () => {
-    await app.synchronize();
+    await app.synchronizeStorage();
 
     expect(app.getValues().resultSets).toEqual([firstSet]);
   });
@@ -115,7 +115,7 @@ describe('after a failed read', () => {
   test('stores both the mergeable change and the stored value on retry', async () => {
     await app.setValue('recentEventIds', ['heptathlon-women']);
 
-    await app.synchronize();
+    await app.synchronizeStorage();
 
     const { recentEventIds } = await loadValues(storage);
     expect(recentEventIds).toEqual(['heptathlon-women', 'decathlon-men']);
@@ -128,7 +128,7 @@ test('never overwrites a value of a newer schema version', async () => {
   const app = await launchPersistence(storage);
 
   await app.setValue('resultSets', [firstSet]);
-  await app.synchronize();
+  await app.synchronizeStorage();
 
   expect(storage.items.get(KEY)).toBe(newerText);
 });

@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import type { Snapshot } from '../storage/backup/Backup';
 import { COLLECTION_NAMES, collections, type CollectionName } from '../storage/collections';
@@ -16,6 +17,7 @@ export function createPersistence(
 ) {
   const storage = createTransactionalStore(keyValueStore);
   const enqueueTask = createTaskQueue();
+  const firstLoad = createStore(() => ({ isComplete: false }));
   let flushTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function createNamedStore<Name extends CollectionName>(name: Name) {
@@ -33,7 +35,8 @@ export function createPersistence(
 
   async function flushAll() {
     clearTimeout(flushTimeout);
-    await Promise.all(COLLECTION_NAMES.map((name) => stores[name].flush()));
+    if (!firstLoad.getState().isComplete) return;
+    await Promise.all(COLLECTION_NAMES.map((name) => stores[name].flushValue()));
   }
 
   /** Defers serialization to a later task, so that it never delays the key press that caused it. */
@@ -42,21 +45,26 @@ export function createPersistence(
     flushTimeout = setTimeout(() => void enqueueTask(flushAll), 0);
   }
 
+  async function loadAll(names: CollectionName[]) {
+    await Promise.all(names.map((name) => stores[name].loadValue()));
+  }
+
   /** Reads every collection that is not loaded, then writes every unsaved change. */
-  function synchronize(): Promise<void> {
+  function synchronizeStorage(): Promise<void> {
     return enqueueTask(async () => {
-      await Promise.all(COLLECTION_NAMES.map((name) => stores[name].load()));
+      await loadAll(COLLECTION_NAMES);
+      firstLoad.setState({ isComplete: true });
       await flushAll();
     });
   }
 
   async function createSnapshot(): Promise<Snapshot> {
-    await synchronize();
+    await synchronizeStorage();
     return enqueueTask(backupOperations.createSnapshot);
   }
 
   async function restoreSnapshot(snapshot: Snapshot) {
-    await synchronize();
+    await synchronizeStorage();
     await enqueueTask(() => backupOperations.restoreSnapshot(snapshot));
   }
 
@@ -67,7 +75,9 @@ export function createPersistence(
   return {
     collections: stores as CollectionStores,
     storageErrors: createStorageErrorStore(stores),
-    synchronize,
+    firstLoad,
+    loadCollections: (names: CollectionName[]) => enqueueTask(() => loadAll(names)),
+    synchronizeStorage,
     dismissCorruptErrors,
     createSnapshot,
     restoreSnapshot,

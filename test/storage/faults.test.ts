@@ -45,7 +45,7 @@ const ACTIONS = {
       savedValues[name] = unionWith(savedValues[name], app.getValues()[name], isEqual);
     }
   },
-  retryStorage: ({ app }) => app.synchronize(),
+  retryStorage: ({ app }) => app.synchronizeStorage(),
   async restartApp(system) {
     jest.clearAllTimers();
     system.app = await launchPersistence(system.storage);

@@ -9,7 +9,7 @@ import { joinDetails } from '../../i18n/formatText';
 import { spacing } from '../../theme/tokens';
 import { Fill, Row } from '../common/Layout';
 import { Text } from '../common/Text';
-import { POINTS_COLUMN_WIDTH } from '../marks/MarkRow';
+import { POINTS_COLUMN_WIDTH } from '../marks/MarkCells';
 import { MarkRowList } from '../marks/MarkRowList';
 import { ScorecardRow, TARGET_COLUMN_WIDTH } from './ScorecardRow';
 import type { ScorecardEntry } from './useScorecardEntry';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import type { ColorName } from '../../theme/colors';
 
@@ -6,12 +7,12 @@ const Container = styled.View`
   gap: 2px;
 `;
 
-const Segment = styled.View<{ $color: ColorName }>`
+const Segment = memo(styled.View<{ $color: ColorName }>`
   flex: 1;
   height: 6px;
   border-radius: 3px;
   background-color: ${({ theme, $color }) => theme.colors[$color]};
-`;
+`);
 
 /** A progress bar with one equal segment per colour. Adjacent text must state the progress. */
 export function SegmentBar({ colors }: { colors: ColorName[] }) {

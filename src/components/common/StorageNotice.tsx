@@ -17,7 +17,7 @@ const Container = styled(Inset)`
 
 /** Displays the most urgent storage error. Only the notice of a corrupt value can be dismissed. */
 export function StorageNotice() {
-  const { storageErrors, synchronize, dismissCorruptErrors } = useStores();
+  const { storageErrors, synchronizeStorage, dismissCorruptErrors } = useStores();
   const { errors } = useStore(storageErrors);
 
   const error = minBy(errors, (candidate) => ERRORS_BY_PRIORITY.indexOf(candidate.error))?.error;
@@ -27,7 +27,7 @@ export function StorageNotice() {
   const action =
     error === 'corrupt'
       ? { label: t('storage.dismiss'), onPress: dismissCorruptErrors }
-      : { label: t('common.retry'), onPress: () => void synchronize() };
+      : { label: t('common.retry'), onPress: () => void synchronizeStorage() };
 
   return (
     <Container>

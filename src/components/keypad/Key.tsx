@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import { useServices } from '../../hooks/useServices';
 import type { ColorName } from '../../theme/colors';
@@ -37,7 +38,7 @@ const Face = styled.View<{ $background: ColorName }>`
   background-color: ${({ theme, $background }) => theme.colors[$background]};
 `;
 
-export function Key({ text, icon, label, variant, onPress, testID }: KeyProps) {
+export const Key = memo(function Key({ text, icon, label, variant, onPress, testID }: KeyProps) {
   const { haptics } = useServices();
   const { background, color, textVariant, rowSpan } = VARIANT_STYLES[variant];
 
@@ -58,4 +59,4 @@ export function Key({ text, icon, label, variant, onPress, testID }: KeyProps) {
       </Face>
     </TouchTarget>
   );
-}
+});

@@ -1,22 +1,18 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
-import { previewEntry } from '../../domain/marks/entryState';
-import { formatEntry } from '../../domain/marks/formatMark';
-import { isMeasured, type MarkEntry } from '../../domain/marks/types';
-import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
-import { useRowInput, type EntryStore } from '../../hooks/useMarkEntry';
+import { useStore } from 'zustand';
+import { getRowInput } from '../../domain/marks/entryState';
+import { isMeasured } from '../../domain/marks/types';
 import { t } from '../../i18n';
 import { formatRangeWarning } from '../../i18n/formatRangeWarning';
-import { BLANK_TEXT, joinDetails } from '../../i18n/formatText';
+import { joinDetails } from '../../i18n/formatText';
 import type { ColorName } from '../../theme/colors';
 import { radii, spacing } from '../../theme/tokens';
 import { Fill, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { MarkInputText } from './MarkInputText';
+import { MarkCells, type MarkCellsProps } from './MarkCells';
 import { useActiveRowRef } from './MarkRowList';
-
-export const POINTS_COLUMN_WIDTH = 48;
 
 const TONE_COLORS = {
   plain: { background: 'transparent', detail: 'muted' },
@@ -24,19 +20,10 @@ const TONE_COLORS = {
   negative: { background: 'negativeTint', detail: 'negative' },
 } as const;
 
-type MarkRowProps = {
-  /** The suffix of the testIDs `row-`, `mark-` and `points-`. */
-  id: string;
+type MarkRowProps = MarkCellsProps & {
   title: string;
   detail: string;
   tone?: keyof typeof TONE_COLORS;
-  parameters: ScoringParameters;
-  entry: MarkEntry | undefined;
-  points: number | null;
-  /** The timing that typed input is previewed with. */
-  isHandTimed: boolean;
-  entryStore: EntryStore;
-  index: number;
   leading?: ReactNode;
   /** A column after the points. */
   trailing?: ReactNode;
@@ -62,44 +49,34 @@ const Content = styled(Touchable)<{ $hasAccessory: boolean }>`
   ${({ $hasAccessory }) => $hasAccessory && 'padding-left: 0;'}
 `;
 
-const Points = styled(Text)`
-  min-width: ${POINTS_COLUMN_WIDTH}px;
-`;
-
-/** A row that the keypad fills. It previews the points of its input and shows errors and warnings. */
+/** A row that the keypad fills. An error or a range warning takes the position of `detail`. */
 export function MarkRow({
-  id,
   title,
   detail,
   tone = 'plain',
-  parameters,
-  entry,
-  points,
-  isHandTimed,
-  entryStore,
-  index,
   leading,
   trailing,
   accessory,
   onPress,
+  ...cellProps
 }: MarkRowProps) {
-  const { isActive, input } = useRowInput(entryStore, index);
+  const { id, parameters, entry, entryStore, index } = cellProps;
+  const isActive = useStore(entryStore, (state) => state.activeIndex === index);
+  const error = useStore(entryStore, (state) => getRowInput(state, index)?.error ?? null);
+  const isReplacingEntry = useStore(entryStore, (state) =>
+    Boolean(entry && getRowInput(state, index)),
+  );
   const rowRef = useActiveRowRef(isActive);
-  const { discipline } = parameters;
-  const preview = input && previewEntry(input, discipline);
-  const previewPoints = preview ? scoreMark(preview.mark, parameters, isHandTimed) : null;
-  const displayedPoints = input ? previewPoints : points;
-  const activeBorder = input?.error ? 'negative' : 'accent';
+  const activeBorder = error ? 'negative' : 'accent';
 
   function getMessage(): { text: string; color: ColorName } {
-    if (input?.error) return { text: t(`marks.errors.${input.error}`), color: 'negative' };
-    if (input && entry) return { text: '', color: 'muted' };
-    const warning = isMeasured(entry) && formatRangeWarning(entry.mark, discipline);
+    if (error) return { text: t(`marks.errors.${error}`), color: 'negative' };
+    if (isReplacingEntry) return { text: '', color: 'muted' };
+    const warning = isMeasured(entry) && formatRangeWarning(entry.mark, parameters.discipline);
     if (warning) return { text: joinDetails(warning, detail), color: 'accentText' };
     return { text: detail, color: TONE_COLORS[tone].detail };
   }
   const message = getMessage();
-  const markTextProps = { testID: `mark-${id}`, variant: 'heading', weight: 'semiBold' } as const;
 
   return (
     <Container
@@ -121,28 +98,12 @@ export function MarkRow({
             {title}
           </Text>
           {message.text ? (
-            <Text variant="micro" color={message.color} role={input?.error ? 'alert' : undefined}>
+            <Text variant="micro" color={message.color} role={error ? 'alert' : undefined}>
               {message.text}
             </Text>
           ) : null}
         </Fill>
-        {input || (isActive && !entry) ? (
-          <MarkInputText {...markTextProps} text={input?.text ?? ''} discipline={discipline} />
-        ) : (
-          <Text {...markTextProps} color={entry ? 'text' : 'muted'} isNumeric>
-            {entry ? formatEntry(entry, discipline.kind) : BLANK_TEXT}
-          </Text>
-        )}
-        <Points
-          testID={`points-${id}`}
-          variant="heading"
-          weight="extraBold"
-          align="right"
-          color={input || points === null ? 'muted' : 'text'}
-          isNumeric
-        >
-          {displayedPoints ?? BLANK_TEXT}
-        </Points>
+        <MarkCells {...cellProps} />
         {trailing}
       </Content>
     </Container>

@@ -38,6 +38,10 @@ export function findFirstBlankIndex(rows: EntryRow[]): number | null {
   return index === -1 ? null : index;
 }
 
+export function getRowInput({ activeIndex, input }: EntryState, index: number): MarkInput | null {
+  return activeIndex === index ? input : null;
+}
+
 /** Returns the entry that committing `input` would store, if any. */
 export function previewEntry(input: MarkInput, discipline: Discipline): MeasuredEntry | undefined {
   const parsed = parseMark(input.text, discipline);
