@@ -18,6 +18,14 @@ function captureAppStateListeners() {
   return listeners;
 }
 
+async function launchApp(services) {
+  const view = render(<App services={services} />);
+  // The first step renders Home; the second loads the remaining collections.
+  await advanceTime(0);
+  await advanceTime(0);
+  return view;
+}
+
 /** Renders the app on Home. `profile` overrides profile fields; `data` fills other collections. */
 export async function renderApp({ profile = {}, data = {}, services = createFakeServices() } = {}) {
   const { items } = services.keyValueStore;
@@ -25,8 +33,7 @@ export async function renderApp({ profile = {}, data = {}, services = createFake
   serializeData({ profile: storedProfile, ...data }).forEach(([key, text]) => items.set(key, text));
 
   const appStateListeners = captureAppStateListeners();
-  let view = render(<App services={services} />);
-  await advanceTime(0);
+  let view = await launchApp(services);
 
   return {
     services,
@@ -37,8 +44,7 @@ export async function renderApp({ profile = {}, data = {}, services = createFake
       await performAction(view.unmount);
       items.clear();
       itemsAtKill.forEach(([key, text]) => items.set(key, text));
-      view = render(<App services={services} />);
-      await advanceTime(0);
+      view = await launchApp(services);
     },
 
     setAppState: (status) =>

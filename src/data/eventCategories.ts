@@ -5,12 +5,10 @@ import { events } from './events';
 /** In display order. */
 export const EVENT_CATEGORIES: EventCategory[] = ['intl', 'masters', 'other', 'national'];
 
-const OLYMPIC_EVENT_IDS = ['decathlon-men', 'heptathlon-women'];
-
-/** Lists the two Olympic events first, then the other events of `preferredSex`. */
+/** Lists the events of `preferredSex` first. */
 export function listCategoryEvents(category: EventCategory, preferredSex: Sex): CombinedEvent[] {
   return sortBy(
     events.filter((event) => event.category === category),
-    [(event) => !OLYMPIC_EVENT_IDS.includes(event.id), (event) => event.sex !== preferredSex],
+    (event) => event.sex !== preferredSex,
   );
 }

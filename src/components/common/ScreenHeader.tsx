@@ -14,7 +14,7 @@ export type HeaderAction = { icon: IconName; label: string; onPress: () => void;
 export type ScreenHeaderProps = { title: string; subtitle?: string; actions?: HeaderAction[] };
 
 const Container = styled(Row)`
-  min-height: 52px;
+  min-height: 56px;
   padding: 0 ${spacing.xs}px;
 `;
 

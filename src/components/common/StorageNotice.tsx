@@ -12,6 +12,7 @@ import { Notice } from './Notice';
 const ERRORS_BY_PRIORITY = ['too-large', 'write-failed', 'read-failed', 'newer-version', 'corrupt'];
 
 const Container = styled(Inset)`
+  padding-top: ${spacing.xs}px;
   padding-bottom: ${spacing.sm}px;
 `;
 

@@ -8,7 +8,7 @@ import { BLANK_TEXT } from '../../i18n/formatText';
 import { Text } from '../common/Text';
 import { MarkInputText } from './MarkInputText';
 
-export const POINTS_COLUMN_WIDTH = 48;
+export const POINTS_COLUMN_WIDTH = 50;
 
 export type MarkCellsProps = {
   /** The suffix of the testIDs `row-`, `mark-` and `points-`. */

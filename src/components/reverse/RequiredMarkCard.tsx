@@ -1,6 +1,7 @@
 import styled from 'styled-components/native';
 import { useAnnounceChange } from '../../hooks/useAnnounceChange';
 import { t } from '../../i18n';
+import { BLANK_TEXT } from '../../i18n/formatText';
 import { TouchableCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
@@ -31,7 +32,7 @@ export function RequiredMarkCard({
   onPress,
 }: RequiredMarkCardProps) {
   useAnnounceChange(markText ?? '');
-  const displayedMark = markText ?? '0.00';
+  const displayedMark = markText ?? BLANK_TEXT;
   return (
     <TouchableCard
       testID="reverse-card"

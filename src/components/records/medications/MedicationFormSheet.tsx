@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import type { CalendarDate } from '../../../domain/dates';
 import { MEDICATION_KINDS, type Medication } from '../../../domain/records/types';
 import { useCollectionStore } from '../../../hooks/useCollection';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -50,12 +49,6 @@ export function MedicationFormSheet({ medication }: { medication?: Medication })
   );
   const endDateField = form.bindField('endDate');
 
-  function setStartDate(date: CalendarDate) {
-    form.bindField('startDate').onChange(date);
-    // Revalidates the end date, whose error depends on the start date.
-    endDateField.onChange(endDateField.value);
-  }
-
   return (
     <RecordFormSheet
       tab="medications"
@@ -83,8 +76,7 @@ export function MedicationFormSheet({ medication }: { medication?: Medication })
       <DateField
         testID="medication-start"
         label={t('records.medications.startDate')}
-        value={form.values.startDate}
-        onChange={setStartDate}
+        {...form.bindField('startDate')}
       />
       <DateField
         testID="medication-end"
