@@ -18,10 +18,12 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.tallymark',
+    buildNumber: '1',
     infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
   },
   android: {
     package: 'app.tallymark',
+    versionCode: 1,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -7,9 +7,8 @@ import { useCloseSheet } from '../../hooks/useSheet';
 import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { ShareBar } from '../charts/ShareBar';
-import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
-import { EqualColumns } from '../common/EqualColumns';
+import { ColumnCard, EqualColumns } from '../common/EqualColumns';
 import { Row, Stack } from '../common/Layout';
 import { Section } from '../common/Section';
 import { StatRow } from '../common/StatRow';
@@ -28,7 +27,7 @@ function ExtremeCard({ label, tone, points, rows }: ExtremeCardProps) {
     .filter((row) => row.points === points)
     .map((row) => formatRowName(row.parameters));
   return (
-    <Card testID={`stats-${tone}`} $tone={tone} accessible>
+    <ColumnCard testID={`stats-${tone}`} $tone={tone} accessible>
       <Text variant="label" color={tone}>
         {label}
       </Text>
@@ -38,7 +37,7 @@ function ExtremeCard({ label, tone, points, rows }: ExtremeCardProps) {
       <Text variant="caption" color="muted">
         {names.join(', ')}
       </Text>
-    </Card>
+    </ColumnCard>
   );
 }
 

@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
+import { MAX_FIXED_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -34,6 +34,7 @@ export function Chip({ label, isSelected, role = 'radio', ...touchableProps }: C
       <Pill $isSelected={isSelected}>
         <Text
           variant="caption"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           weight="semiBold"
           color={isSelected ? 'onAccent' : 'muted'}
           numberOfLines={1}

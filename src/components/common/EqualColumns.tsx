@@ -1,4 +1,6 @@
 import { Children, type ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Card } from './Card';
 import { Fill, Row } from './Layout';
 
 /** Puts `children` side by side, in columns of equal width and height. */
@@ -9,3 +11,8 @@ export function EqualColumns({ children }: { children: ReactNode }) {
     </Row>
   );
 }
+
+/** A card that fills the height of its column. */
+export const ColumnCard = styled(Card)`
+  flex-grow: 1;
+`;

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { t } from '../../i18n';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { MAX_FIXED_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -48,11 +48,23 @@ export const ScreenHeader = memo(function ScreenHeader({
         />
       </Side>
       <Titles $maxWidth={titleWidth}>
-        <Text variant="heading" align="center" role="heading" numberOfLines={1}>
+        <Text
+          variant="heading"
+          align="center"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted" align="center" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="muted"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import { getColor } from '../../theme/colors';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
+import { MAX_FIXED_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
 import type { OptionControlProps } from './Option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -65,6 +65,7 @@ export function SegmentedControl<T extends string | number>({
           <Thumb $isSelected={option.value === value}>
             <Text
               variant="caption"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
               weight="semiBold"
               align="center"
               color={option.value === value ? 'background' : 'muted'}

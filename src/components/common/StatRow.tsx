@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import styled from 'styled-components/native';
 import { getColor, type ColorName } from '../../theme/colors';
+import { MAX_FIXED_FONT_SCALE } from '../../theme/tokens';
 import { Fill, Row } from './Layout';
 import { Text } from './Text';
 
@@ -22,7 +23,14 @@ export function StatRow({ stats }: { stats: Stat[] }) {
             <Text variant="label" align="center">
               {label}
             </Text>
-            <Text testID={testID} variant="title" align="center" color={color} isNumeric>
+            <Text
+              testID={testID}
+              variant="title"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              align="center"
+              color={color}
+              isNumeric
+            >
               {value}
             </Text>
           </Fill>

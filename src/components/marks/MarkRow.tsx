@@ -94,7 +94,7 @@ export function MarkRow({
       >
         {leading}
         <Fill>
-          <Text weight="semiBold" numberOfLines={2}>
+          <Text weight="semiBold" numberOfLines={3} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
           {message.text ? (

@@ -51,6 +51,7 @@ export function MarkRowList({ children }: { children: ReactNode }) {
         scrollToRow(activeRowRef.current);
       }}
       onScroll={({ nativeEvent }) => (viewportRef.current.offset = nativeEvent.contentOffset.y)}
+      onContentSizeChange={() => scrollToRow(activeRowRef.current)}
       scrollEventThrottle={50}
     >
       <Content ref={contentRef} collapsable={false}>

@@ -8,6 +8,7 @@ import { StatsSheet } from '../../components/calculator/StatsSheet';
 import { TotalSummary } from '../../components/calculator/TotalSummary';
 import { useMastersAgePrompt } from '../../components/calculator/useMastersAgePrompt';
 import { useScorecardEntry } from '../../components/calculator/useScorecardEntry';
+import { FontScaleLimit } from '../../components/common/FontScaleLimit';
 import { Inset } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
 import type { HeaderAction } from '../../components/common/ScreenHeader';
@@ -65,23 +66,25 @@ export function CalculatorScreen({ route }: StaticScreenProps<{ eventId: string 
       keypad={isKeypadVisible && <ScorecardKeypad scorecardEntry={scorecardEntry} />}
       footer={!isKeypadVisible && <ShowKeypadButton onPress={showKeypad} />}
     >
-      <Inset $gap="xs">
-        <TotalSummary
-          event={event}
-          summary={summary}
-          isCompact={isShortScreen && isKeypadVisible}
-        />
-        {mode === 'results' && <RequirementBanner event={event} />}
-        <ScorecardControls
-          event={event}
-          mode={mode}
-          onModeChange={selectMode}
-          date={draft.date}
-          ageGrading={draft.ageGrading}
-          areSprintsHandTimed={draft.areSprintsHandTimed}
-          updateDraft={updateDraft}
-        />
-      </Inset>
+      <FontScaleLimit>
+        <Inset $gap="xs">
+          <TotalSummary
+            event={event}
+            summary={summary}
+            isCompact={isShortScreen && isKeypadVisible}
+          />
+          {mode === 'results' && <RequirementBanner event={event} />}
+          <ScorecardControls
+            event={event}
+            mode={mode}
+            onModeChange={selectMode}
+            date={draft.date}
+            ageGrading={draft.ageGrading}
+            areSprintsHandTimed={draft.areSprintsHandTimed}
+            updateDraft={updateDraft}
+          />
+        </Inset>
+      </FontScaleLimit>
       <ScorecardTable event={event} scorecardEntry={scorecardEntry} />
     </Screen>
   );
