@@ -27,7 +27,6 @@ export function useScrollToActiveItem<T extends Identified>(
 ) {
   const listRef = useRef<FlatList<T>>(null);
   const isCenteringRef = useRef(false);
-  const lastOffsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [heights, setHeights] = useState<ItemHeights>({});
   const layouts = useMemo(
@@ -46,10 +45,8 @@ export function useScrollToActiveItem<T extends Identified>(
 
   useEffect(() => {
     if (!isCenteringRef.current || centeredOffset === undefined || viewportHeight === 0) return;
-    // Animating a long jump would render every item on the way.
-    const animated = Math.abs(centeredOffset - lastOffsetRef.current) < viewportHeight;
-    lastOffsetRef.current = centeredOffset;
-    listRef.current?.scrollToOffset({ offset: Math.max(0, centeredOffset), animated });
+    // An animation would make the list process scroll events while the next mark is typed.
+    listRef.current?.scrollToOffset({ offset: Math.max(0, centeredOffset), animated: false });
   }, [centeredOffset, layouts, viewportHeight]);
 
   const setItemHeight = useCallback((id: string, height: number) => {
