@@ -23,3 +23,12 @@ test('keeps the active row in view on a small phone', async ({ app, page }) => {
 
   await expect(app.getElement('row-1500m')).toBeInViewport({ ratio: 1 });
 });
+
+test('closes a sheet when its backdrop is pressed', async ({ app, page }) => {
+  await app.press('calculator-stats');
+  await app.getElement('sheet-close').hover();
+
+  await page.mouse.click(195, 100);
+
+  await expect(page.getByText('Score analysis')).toHaveCount(0);
+});

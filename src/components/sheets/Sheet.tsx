@@ -33,6 +33,11 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });
 
+const Backdrop = styled.Pressable`
+  flex: 1;
+  background-color: black;
+`;
+
 const Panel = styled.View<{ $topInset: number; $isFullHeight: boolean }>`
   flex-shrink: 1;
   ${({ $isFullHeight }) => $isFullHeight && 'flex: 1;'}
@@ -84,7 +89,7 @@ export function Sheet({
       backdropOpacity={0.6}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
-      onBackdropPress={dismiss}
+      customBackdrop={<Backdrop accessible={false} tabIndex={-1} onPress={dismiss} />}
       onBackButtonPress={dismiss}
       onModalHide={() => removeSheet(id)}
       style={styles.modal}
