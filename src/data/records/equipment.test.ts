@@ -53,3 +53,9 @@ test.each([
     );
   },
 );
+
+test("rates a hand time with the correction of its event's formula", () => {
+  const fields = { eventId: 'no-13-m-hexathlon', ageGroup: null, isHandTimed: true };
+
+  expect(getRating(createResult('60m', 780, fields))).toBe(-800);
+});

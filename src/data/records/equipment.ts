@@ -10,10 +10,12 @@ import {
   type Performance,
   type RecordedMark,
 } from '../../domain/records/types';
+import type { Formula } from '../../domain/scoring/formula';
 import { correctHandTime } from '../../domain/scoring/scoreMark';
 import { getDiscipline } from '../disciplines';
 import { findEquipment, findRowEquipment } from '../equipment';
 import { getEvent } from '../events';
+import { getFormula } from '../formulas';
 
 const ULTRAWEIGHT_EVENT_IDS = {
   M: 'ultraweight-pentathlon-men',
@@ -71,6 +73,13 @@ export function findMarkEquipment(context: MarkContext, profile: Profile): Equip
   );
 }
 
+/** Returns undefined if the mark's event does not include its discipline. */
+function findMarkFormula(context: MarkContext, profile: Profile): Formula | undefined {
+  const { rows } = getRecordEvent(context, profile);
+  const row = rows.find(({ disciplineId }) => disciplineId === context.disciplineId);
+  return row && getFormula(row.formulaId);
+}
+
 function getEquipmentKey(equipment: Equipment): string {
   switch (equipment.kind) {
     case 'label':
@@ -119,7 +128,8 @@ export function createComparator(profile: Profile): Comparator {
     if (!isHandTimed) return -mark;
 
     const equipment = findMarkEquipment(performance, profile);
-    return -correctHandTime(mark, { discipline, equipment }, isHandTimed);
+    const formula = findMarkFormula(performance, profile);
+    return -correctHandTime(mark, { discipline, equipment, formula }, isHandTimed);
   }
 
   return { getSeriesKey: memoize(getSeriesKey, getCacheKey), getRating };
