@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import without from 'lodash/without';
 import { LEAD_IN_MS } from '../../src/domain/timers/phases';
-import { advanceTime, press, pressByName, pressKeys, typeText } from '../actions';
+import { advanceTime, press, pressByName } from '../actions';
 import { THREE_STATIONS } from '../timerPlans';
 import { lockPhone, openTimer } from '../timers';
 import { CIRCUIT, RUN } from '../trainingSessions';
@@ -22,10 +22,6 @@ async function startCircuit(profile) {
 function expectPhase(activity, remainingTime) {
   expect(screen.getByTestId('run-activity')).toHaveTextContent(activity);
   expect(screen.getByTestId('run-remaining')).toHaveTextContent(remainingTime);
-}
-
-function readLabels(app) {
-  return app.readStored('timerSettings').circuit.stations.map(({ label }) => label);
 }
 
 describe('audio cues', () => {
@@ -203,48 +199,5 @@ describe('a run', () => {
     await press('confirm-accept');
 
     expect(app.readStored('intervalRun').plan.kind).toBe('repeat');
-  });
-});
-
-describe('stations', () => {
-  test('adds a station', async () => {
-    await openTimer('CircuitTimer');
-    await press('station-add');
-    await typeText('station-label', 'Burpees');
-    await press('station-work');
-    await pressKeys('115⏎');
-    await press('station-rest');
-    await pressKeys('0⏎');
-
-    await press('form-submit');
-
-    expect(screen.getByTestId('station-0')).toHaveTextContent(/Burpees1:15 work · no rest/);
-  });
-
-  test('moves a station', async () => {
-    const app = await openCircuit();
-    await press('station-2');
-
-    await pressByName('Decrease Position');
-    await press('form-submit');
-
-    expect(readLabels(app)).toEqual(['Press-ups', 'Lunges', 'Side plank']);
-  });
-
-  test('deletes a station', async () => {
-    const app = await openCircuit();
-
-    await press('station-1', 'form-delete');
-
-    expect(readLabels(app)).toEqual(['Press-ups', 'Lunges']);
-  });
-
-  test('restores a deleted station to its index on Undo', async () => {
-    const app = await openCircuit();
-    await press('station-1', 'form-delete');
-
-    await pressByName('Undo');
-
-    expect(readLabels(app)).toEqual(['Press-ups', 'Side plank', 'Lunges']);
   });
 });

@@ -2,8 +2,6 @@ import { DEFAULT_TIMER_SETTINGS } from '../../domain/timers/settings';
 import type { TimerSettings } from '../../domain/timers/types';
 import { useCollectionSelector, useCollectionStore } from '../../hooks/useCollection';
 
-type Update<T> = Partial<T> | ((current: T) => Partial<T>);
-
 /** Returns the stored settings of one timer, and a function that changes some of their fields. */
 export function useTimerSetting<Name extends keyof TimerSettings>(name: Name) {
   const store = useCollectionStore('timerSettings');
@@ -12,12 +10,11 @@ export function useTimerSetting<Name extends keyof TimerSettings>(name: Name) {
     return settings[name] ?? DEFAULT_TIMER_SETTINGS[name];
   }
 
-  function updateSetting(update: Update<TimerSettings[Name]>): boolean {
-    return store.update((settings) => {
-      const setting = selectSetting(settings);
-      const changes = typeof update === 'function' ? update(setting) : update;
-      return { ...settings, [name]: { ...setting, ...changes } };
-    });
+  function updateSetting(changes: Partial<TimerSettings[Name]>): boolean {
+    return store.update((settings) => ({
+      ...settings,
+      [name]: { ...selectSetting(settings), ...changes },
+    }));
   }
 
   return [useCollectionSelector('timerSettings', selectSetting), updateSetting] as const;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { DEFAULT_STATION } from '../../../domain/timers/settings';
+import { DEFAULT_STATION, MAX_STATION_COUNT } from '../../../domain/timers/settings';
 import type { Station } from '../../../domain/timers/types';
+import { useCollectionStore } from '../../../hooks/useCollection';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useShowToast } from '../../../hooks/useShowToast';
 import { t } from '../../../i18n';
@@ -28,6 +29,7 @@ type StationFormSheetProps = {
 
 export function StationFormSheet({ stations, index }: StationFormSheetProps) {
   const showToast = useShowToast();
+  const settingsStore = useCollectionStore('timerSettings');
   const [, updateCircuit] = useTimerSetting('circuit');
   const station = stations[index];
   const otherStations = stations.filter((_station, otherIndex) => otherIndex !== index);
@@ -36,13 +38,20 @@ export function StationFormSheet({ stations, index }: StationFormSheetProps) {
     index,
   });
 
+  /** Reads the store when called, because a station can be added before an Undo. */
+  function restoreStation(deletedStation: Station) {
+    const currentStations = settingsStore.getState().value.circuit?.stations ?? [];
+    if (currentStations.length < MAX_STATION_COUNT) {
+      updateCircuit({ stations: currentStations.toSpliced(index, 0, deletedStation) });
+    } else {
+      showToast({ message: t('timers.circuit.limit', { max: MAX_STATION_COUNT }), isError: true });
+    }
+  }
+
   function deleteStation(deletedStation: Station): boolean {
     showToast({
       message: t('timers.deleted', { name: formatStationName(deletedStation, index) }),
-      onUndo: () =>
-        updateCircuit((circuit) => ({
-          stations: circuit.stations.toSpliced(index, 0, deletedStation),
-        })),
+      onUndo: () => restoreStation(deletedStation),
     });
     return updateCircuit({ stations: otherStations });
   }
