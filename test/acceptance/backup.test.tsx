@@ -42,7 +42,11 @@ describe('export', () => {
     await press('export', 'export-confirm');
 
     expect(app.sharing.shareFile.mock.lastCall[0].name).toBe('tallymark-2027-06-09.json');
-    expect(app.getSharedExport().collections).toEqual(exportV1.collections);
+    expect(app.getSharedExport().collections).toEqual({
+      ...exportV1.collections,
+      drafts: { version: 2, data: FIXTURE_VALUES.drafts },
+      resultSets: { version: 2, data: FIXTURE_VALUES.resultSets },
+    });
   });
 
   test('records the time of an export that was saved or sent', async () => {

@@ -51,10 +51,11 @@ type ScorecardRowProps = ScoredRow & {
 /** Takes the fields of a `ScoredRow` as separate props, so that unchanged rows skip rendering. */
 export const ScorecardRow = memo(function ScorecardRow(props: ScorecardRowProps) {
   const units = useProfile((profile) => profile.units);
-  const { parameters, target, targetPoints } = props;
+  const { parameters, target, targetInches, targetPoints } = props;
   const name = formatRowName(parameters);
 
-  const targetEntry = target === undefined ? undefined : { mark: target };
+  const targetEntry =
+    target === undefined ? undefined : { mark: target, enteredInches: targetInches };
   const { entry, points, highlight, isHandTimed } =
     props.mode === 'results'
       ? props

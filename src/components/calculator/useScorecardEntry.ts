@@ -4,7 +4,7 @@ import type { CombinedEvent } from '../../domain/events/types';
 import { getElement } from '../../domain/lists';
 import { findFirstBlankIndex, type EntryRow } from '../../domain/marks/entryState';
 import { isMeasured, type MarkEntry } from '../../domain/marks/types';
-import { setEntry, setTarget } from '../../domain/scorecard/editScorecard';
+import { findTargetEntry, setEntry, setTarget } from '../../domain/scorecard/editScorecard';
 import type { Scorecard } from '../../domain/scorecard/types';
 import type { ScoringParameters } from '../../domain/scoring/scoreMark';
 import { useDraft } from '../../hooks/useDraft';
@@ -20,12 +20,13 @@ export function useScorecardEntry(event: CombinedEvent) {
   const { draft, rowParameters, summary, updateDraft } = useDraft(event);
   const [mode, setMode] = useState<EntryMode>('results');
 
-  function getRows({ entries, targets }: Scorecard, entryMode: EntryMode): ScorecardEntryRow[] {
+  function getRows(scorecard: Scorecard, entryMode: EntryMode): ScorecardEntryRow[] {
     return rowParameters.map((parameters) => {
       const { discipline } = parameters;
-      const mark = targets[discipline.id];
-      const targetEntry = mark === undefined ? undefined : { mark };
-      const entry = entryMode === 'results' ? entries[discipline.id] : targetEntry;
+      const entry =
+        entryMode === 'results'
+          ? scorecard.entries[discipline.id]
+          : findTargetEntry(scorecard, discipline.id);
       return { parameters, discipline, entry };
     });
   }
@@ -35,7 +36,7 @@ export function useScorecardEntry(event: CombinedEvent) {
     updateDraft((current) =>
       mode === 'results'
         ? setEntry(current, discipline, entry)
-        : setTarget(current, discipline.id, isMeasured(entry) ? entry.mark : undefined),
+        : setTarget(current, discipline.id, isMeasured(entry) ? entry : undefined),
     );
   }
 

@@ -1,5 +1,5 @@
 import type { CombinedEvent } from '../../domain/events/types';
-import { convertEntriesToTargets } from '../../domain/scorecard/fillTargets';
+import { copyEntriesToTargets } from '../../domain/scorecard/fillTargets';
 import type { Entries } from '../../domain/scoring/scoreEntries';
 import { useDraft } from '../../hooks/useDraft';
 import { t } from '../../i18n';
@@ -11,7 +11,7 @@ export function useCopyToTargets(event: CombinedEvent) {
   const replaceTargets = useReplaceTargets(event);
 
   return (entries: Entries) => {
-    const targets = { ...draft.targets, ...convertEntriesToTargets(entries, rowParameters) };
-    replaceTargets({ targets, targetTotal: null }, t('calculator.targets.filled'));
+    const rowTargets = copyEntriesToTargets(draft, entries, rowParameters);
+    replaceTargets({ ...rowTargets, targetTotal: null }, t('calculator.targets.filled'));
   };
 }

@@ -2,8 +2,8 @@ import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import type { CalendarDate } from '../dates';
 import type { Discipline, DisciplineId } from '../events/types';
-import { isMeasured, type Mark, type MarkEntry } from '../marks/types';
-import type { Draft, Scorecard } from './types';
+import { isMeasured, type MarkEntry, type MeasuredEntry } from '../marks/types';
+import type { Draft, RowTargets, Scorecard } from './types';
 
 export function createDraft(eventId: string, date: CalendarDate): Draft {
   return {
@@ -48,12 +48,25 @@ export function setEntry(
 
 /** An undefined `target` clears the row's target. */
 export function setTarget(
-  draft: Draft,
+  current: RowTargets,
   disciplineId: DisciplineId,
-  target: Mark | undefined,
-): Draft {
-  const otherTargets = omit(draft.targets, [disciplineId]);
-  return { ...draft, targets: target ? { ...otherTargets, [disciplineId]: target } : otherTargets };
+  target: MeasuredEntry | undefined,
+): RowTargets {
+  const otherTargets = omit(current.targets, [disciplineId]);
+  const otherInches = omit(current.targetInches, [disciplineId]);
+  const { mark, enteredInches } = target ?? {};
+  return {
+    targets: mark ? { ...otherTargets, [disciplineId]: mark } : otherTargets,
+    targetInches: enteredInches ? { ...otherInches, [disciplineId]: enteredInches } : otherInches,
+  };
+}
+
+export function findTargetEntry(
+  { targets, targetInches }: RowTargets,
+  disciplineId: DisciplineId,
+): MeasuredEntry | undefined {
+  const mark = targets[disciplineId];
+  return mark === undefined ? undefined : { mark, enteredInches: targetInches?.[disciplineId] };
 }
 
 /** Has no effect on a row without a mark. */

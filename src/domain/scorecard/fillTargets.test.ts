@@ -4,7 +4,7 @@ import { getRowParameters } from '../../../test/parameters';
 import { events } from '../../data/events';
 import { getPointsRange } from '../scoring/findRequiredMark';
 import { scoreMark } from '../scoring/scoreMark';
-import { convertEntriesToTargets, distributeTargetTotal } from './fillTargets';
+import { copyEntriesToTargets, distributeTargetTotal } from './fillTargets';
 
 function distributePoints(targetTotal, weights, rowParameters = getRowParameters()) {
   const targets = distributeTargetTotal(targetTotal, rowParameters, weights);
@@ -42,9 +42,13 @@ test.each(events)('$id: targets reach a high total under uneven weights', ({ id 
 test('converts a hand time to its electronic target', () => {
   const entries = { '100m': { mark: 1100, isHandTimed: true } };
 
-  expect(convertEntriesToTargets(entries, getRowParameters())).toEqual({ '100m': 1124 });
+  expect(copyEntriesToTargets({ targets: {} }, entries, getRowParameters()).targets).toEqual({
+    '100m': 1124,
+  });
 });
 
 test('a mark status gives no target', () => {
-  expect(convertEntriesToTargets({ '100m': { markStatus: 'DQ' } }, getRowParameters())).toEqual({});
+  const entries = { '100m': { markStatus: 'DQ' } };
+
+  expect(copyEntriesToTargets({ targets: {} }, entries, getRowParameters()).targets).toEqual({});
 });

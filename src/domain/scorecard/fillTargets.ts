@@ -7,25 +7,28 @@ import { isMeasured } from '../marks/types';
 import { findRequiredMark, getPointsRange } from '../scoring/findRequiredMark';
 import type { Entries } from '../scoring/scoreEntries';
 import { correctHandTime, scoreMark, type ScoringParameters } from '../scoring/scoreMark';
-import type { Targets } from './types';
+import { setTarget } from './editScorecard';
+import type { RowTargets, Targets } from './types';
 
-/** Converts marks to targets. A hand time becomes its electronic equivalent. */
-export function convertEntriesToTargets(
+/**
+ * Makes each mark of `entries` its row's target; other rows keep their target in `current`.
+ * A hand time becomes its electronic equivalent.
+ */
+export function copyEntriesToTargets(
+  current: RowTargets,
   entries: Entries,
   rowParameters: ScoringParameters[],
-): Targets {
-  const targets: Targets = {};
+): RowTargets {
+  let rowTargets = current;
   for (const parameters of rowParameters) {
     const entry = entries[parameters.discipline.id];
-    if (isMeasured(entry)) {
-      targets[parameters.discipline.id] = correctHandTime(
-        entry.mark,
-        parameters,
-        entry.isHandTimed,
-      );
-    }
+    if (!isMeasured(entry)) continue;
+    rowTargets = setTarget(rowTargets, parameters.discipline.id, {
+      mark: correctHandTime(entry.mark, parameters, entry.isHandTimed),
+      enteredInches: entry.enteredInches,
+    });
   }
-  return targets;
+  return rowTargets;
 }
 
 /**

@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
 import type { Draft } from './types';
 
 type DraftsByEventId = Record<string, Draft>;
@@ -9,6 +10,10 @@ function mergeDraft(stored: Draft | undefined, unsaved: Draft): Draft {
     ...unsaved,
     entries: { ...stored.entries, ...unsaved.entries },
     targets: { ...stored.targets, ...unsaved.targets },
+    targetInches: {
+      ...omit(stored.targetInches, Object.keys(unsaved.targets)),
+      ...unsaved.targetInches,
+    },
     targetTotal: unsaved.targetTotal ?? stored.targetTotal,
     ageGrading: unsaved.ageGrading ?? stored.ageGrading,
   };

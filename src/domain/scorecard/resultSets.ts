@@ -8,8 +8,16 @@ export const MAX_RESULT_SETS_PER_EVENT = 10;
 
 /** Drops the fields that a draft or result set adds to its scorecard. */
 export function extractScorecard(source: Scorecard): Scorecard {
-  const { eventId, date, entries, targets, targetTotal, ageGrading, areSprintsHandTimed } = source;
-  return { eventId, date, entries, targets, targetTotal, ageGrading, areSprintsHandTimed };
+  return {
+    eventId: source.eventId,
+    date: source.date,
+    entries: source.entries,
+    targets: source.targets,
+    targetInches: source.targetInches ?? {},
+    targetTotal: source.targetTotal,
+    ageGrading: source.ageGrading,
+    areSprintsHandTimed: source.areSprintsHandTimed,
+  };
 }
 
 /** Returns the sets of `eventId`, latest date first. */

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import type { Mark, MarkEntry } from '../marks/types';
 import { findWithdrawalIndex, scoreEntries } from '../scoring/scoreEntries';
 import { scoreMark, type ScoringParameters } from '../scoring/scoreMark';
-import type { Scorecard } from './types';
+import type { RowTargets, Scorecard } from './types';
 
 export type Highlight = 'highest' | 'lowest';
 
@@ -13,6 +13,7 @@ export type ScoredRow = {
   /** Null if the row is blank or follows a DNS. */
   points: number | null;
   target: Mark | undefined;
+  targetInches: number | undefined;
   targetPoints: number | null;
   highlight: Highlight | null;
 };
@@ -43,9 +44,10 @@ function sumTargetPoints(rows: ScoredRow[]): number {
 }
 
 export function summarizeScorecard(
-  { entries, targets, targetTotal }: Pick<Scorecard, 'entries' | 'targets' | 'targetTotal'>,
+  scorecard: RowTargets & Pick<Scorecard, 'entries' | 'targetTotal'>,
   rowParameters: ScoringParameters[],
 ): ScorecardSummary {
+  const { entries, targets, targetInches, targetTotal } = scorecard;
   const rowPoints = scoreEntries(entries, rowParameters);
   const donePoints = rowPoints.filter((points) => points !== null);
 
@@ -57,6 +59,7 @@ export function summarizeScorecard(
       entry: entries[parameters.discipline.id],
       points,
       target,
+      targetInches: targetInches?.[parameters.discipline.id],
       targetPoints: target === undefined ? null : scoreMark(target, parameters),
       highlight: findHighlight(points, donePoints),
     };

@@ -20,12 +20,16 @@ export const disciplineIdSchema = v.pipe(
 );
 export const gradingAgeSchema = v.pipe(v.number(), v.check(isGradingAge, 'age out of range'));
 
-export const markEntrySchema = v.union([
-  v.object({
-    mark: positiveIntegerSchema,
-    isHandTimed: v.optional(v.boolean()),
-    enteredInches: v.optional(v.pipe(v.number(), v.finite(), v.minValue(0))),
-  }),
+export const inchesSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
+
+export const measuredEntryFields = {
+  mark: positiveIntegerSchema,
+  isHandTimed: v.optional(v.boolean()),
+  enteredInches: v.optional(inchesSchema),
+};
+
+const markEntrySchema = v.union([
+  v.object(measuredEntryFields),
   v.object({ markStatus: v.picklist(MARK_STATUSES) }),
 ]);
 

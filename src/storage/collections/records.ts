@@ -21,11 +21,9 @@ import {
   eventIdSchema,
   gradingAgeSchema,
   idSchema,
-  markEntrySchema,
+  measuredEntryFields,
   positiveIntegerSchema,
 } from './fields';
-
-const [measuredEntrySchema] = markEntrySchema.options;
 
 const performanceFields = {
   id: idSchema,
@@ -36,7 +34,7 @@ const performanceFields = {
 
 const markFields = {
   ...performanceFields,
-  ...measuredEntrySchema.entries,
+  ...measuredEntryFields,
   disciplineId: disciplineIdSchema,
   eventId: v.nullable(eventIdSchema),
 };

@@ -4,7 +4,7 @@ import { canGradeEvent } from '../../data/editions';
 import { getEvent } from '../../data/events';
 import { mergeDrafts } from '../../domain/scorecard/mergeDrafts';
 import type { Draft, ResultSet, Scorecard } from '../../domain/scorecard/types';
-import { defineCollection } from '../defineCollection';
+import { defineCollection, type Migration } from '../defineCollection';
 import {
   calendarDateSchema,
   createListSchema,
@@ -14,6 +14,7 @@ import {
   eventIdSchema,
   gradingAgeSchema,
   idSchema,
+  inchesSchema,
   positiveIntegerSchema,
   timestampSchema,
 } from './fields';
@@ -23,6 +24,7 @@ const scorecardFields = {
   date: calendarDateSchema,
   entries: entriesSchema,
   targets: v.record(disciplineIdSchema, positiveIntegerSchema),
+  targetInches: v.optional(v.record(disciplineIdSchema, inchesSchema)),
   targetTotal: v.nullable(positiveIntegerSchema),
   ageGrading: v.nullable(v.object({ age: gradingAgeSchema, editionId: editionIdSchema })),
   areSprintsHandTimed: v.boolean(),
@@ -48,6 +50,11 @@ const resultSetSchema = v.pipe(
   v.check((resultSet) => hasAgeFactors(resultSet), 'missing age factor'),
 );
 
+const scorecardMigrations: Migration[] = [
+  // Version 2 adds the optional `targetInches`.
+  (data) => data,
+];
+
 export const scorecardCollections = {
   /** Keyed by event id. */
   drafts: defineCollection<Record<string, Draft>>({
@@ -59,11 +66,13 @@ export const scorecardCollections = {
       ),
     ),
     emptyValue: {},
+    migrations: scorecardMigrations,
     mergeUnsaved: mergeDrafts,
   }),
   resultSets: defineCollection<ResultSet[]>({
     schema: createListSchema(resultSetSchema),
     emptyValue: [],
+    migrations: scorecardMigrations,
   }),
   /** Most recently opened first. */
   recentEventIds: defineCollection({
