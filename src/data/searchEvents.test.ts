@@ -28,6 +28,10 @@ test.each([
 test.each([
   ['dec', 'decathlon-men'],
   ['zehnkampf', 'decathlon-men'],
+  ['decathalon', 'decathlon-men'],
+  ['double decathlon', 'icosathlon-men'],
+  ['womens double heptathlon', 'tetradecathlon-women'],
+  ['weight pentathlon', 'throws-pentathlon-men'],
   ['high school', 'id-high-school-m-pentathlon'],
   ['hept', 'heptathlon-women'],
   ['women’s decathlon', 'decathlon-women'],

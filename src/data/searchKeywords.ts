@@ -4,7 +4,7 @@ import searchKeywordsJson from './json/search-keywords.json';
 type SearchKeywords = {
   sexes: Record<Sex, string>;
   venues: Record<Venue, string>;
-  /** Translations for events that have no `localName` because they belong to no country. */
+  /** Other names, translations and common misspellings of the events that have no country. */
   names: Partial<Record<string, string>>;
   ageGroups: Partial<Record<string, string>>;
   countries: Partial<Record<string, string>>;

@@ -6,6 +6,10 @@ test('treats bibs that differ in leading zeros as repeated', () => {
   expect(findRepeatedBibs(createHolders('007', '7', '70'))).toEqual(['7']);
 });
 
+test('treats a bib typed with a number sign as repeated', () => {
+  expect(findRepeatedBibs(createHolders('#14', '14'))).toEqual(['14']);
+});
+
 test('does not treat empty bibs as repeated', () => {
   expect(findRepeatedBibs(createHolders('', ''))).toEqual([]);
 });

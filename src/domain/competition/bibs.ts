@@ -5,12 +5,12 @@ export const MAX_BIB_LENGTH = 6;
 
 type AthleteWithBib = Pick<AthleteDetails, 'bib'>;
 
-/** Bibs that differ only in case or leading zeros are the same bib. */
+/** Bibs that differ only in case, leading zeros or a leading "#" are the same bib. */
 function normalizeBib(bib: string): string {
   return bib
     .trim()
     .toUpperCase()
-    .replace(/^0+(?=.)/, '');
+    .replace(/^[#0]+(?=.)/, '');
 }
 
 /** The keypad has no letters, so a search compares digits alone. */

@@ -56,6 +56,13 @@ test.each([
   expect(parseFields(text)).toEqual([null]);
 });
 
+test.each(['Bib\tName\n14, Athlete A', 'Name,Bib\nAthlete A 14'])(
+  'reads the line typed below the table in %j',
+  (text) => {
+    expect(parseFields(text)).toEqual([ATHLETE_A]);
+  },
+);
+
 test('counts blank lines in line numbers', () => {
   expect(parseAthleteList('\n\nAthlete A', false)[0].lineNumber).toBe(3);
 });

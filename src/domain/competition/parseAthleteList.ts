@@ -84,6 +84,12 @@ function readByPosition(line: string, hasAges: boolean): AthleteFields | null {
   return { name: nameTokens.join(separator).replace(LIST_NUMBER_PATTERN, ''), bib, age };
 }
 
+/** A line typed below a pasted table lacks the table's delimiter, and is read by position. */
+function readBelowHeader(line: string, header: string, hasAges: boolean): AthleteFields | null {
+  const typedFields = line.includes(findDelimiter(header)) ? null : readByPosition(line, hasAges);
+  return typedFields?.bib ? typedFields : readByHeader(line, header, hasAges);
+}
+
 /**
  * Reads one athlete per line, skipping blank lines and header lines. A header of several columns
  * sets the column order of the lines below it; a line of one cell above it is a title.
@@ -99,7 +105,7 @@ export function parseAthleteList(text: string, hasAges: boolean): ParsedLine[] {
   return lines.flatMap((line) => {
     if (isHeader(line.text)) return [];
     if (header && line.lineNumber > header.lineNumber) {
-      return { ...line, fields: readByHeader(line.text, header.text, hasAges) };
+      return { ...line, fields: readBelowHeader(line.text, header.text, hasAges) };
     }
     const isTitle = header && countCells(line.text) === 1;
     return isTitle ? [] : { ...line, fields: readByPosition(line.text, hasAges) };

@@ -36,6 +36,10 @@ test('input with a separator waits for Enter', () => {
   expect(applyKeys('10.50')).toMatchObject({ firstMark: undefined, state: { activeIndex: 0 } });
 });
 
+test('ignores a double tap on a separator', () => {
+  expect(applyKeys('10..5⏎').firstMark).toBe(1050);
+});
+
 test('a second Enter after an automatic advance skips a row', () => {
   expect(applyKeys('1050⏎⏎').state.activeIndex).toBe(2);
 });

@@ -4,6 +4,9 @@ import { formatMark } from './formatMark';
 import { MAX_INPUT_LENGTH, parseMark, type MarkError } from './parseMark';
 import { isMeasured, type MarkEntry, type MeasuredEntry } from './types';
 
+/** Matches a double tap on the decimal point or the colon. */
+const REPEATED_SEPARATOR_PATTERN = /\.\.|::/;
+
 /** One row that the keypad fills: a discipline of a scorecard, or an athlete of a competition. */
 export type EntryRow = { discipline: Discipline; entry: MarkEntry | undefined };
 
@@ -95,7 +98,8 @@ export function typeCharacter(
   const row = getActiveRow(state, rows);
   const previousInput = state.input?.error ? null : state.input;
   const text = (previousInput?.text ?? '') + character;
-  if (!row || text.length > MAX_INPUT_LENGTH) return { state };
+  if (!row || text.length > MAX_INPUT_LENGTH || REPEATED_SEPARATOR_PATTERN.test(text))
+    return { state };
 
   const typed = setInputText(row.index, text, previousInput?.isEditingEntry ?? false);
   if (!isCompleteInput(text, row.discipline)) return typed;
