@@ -137,6 +137,35 @@ describe('presets', () => {
     expect(app.readStored('repeatPresets')).toEqual([]);
   });
 
+  test('restores a deleted preset on Undo', async () => {
+    const app = await loadTabata();
+    await press('preset-form', 'form-delete');
+
+    await pressByName('Undo');
+
+    expect(app.readStored('repeatPresets')).toEqual([tabata]);
+  });
+
+  test('refuses an Undo that would restore a 21st preset', async () => {
+    const otherPresets = times(19, (index) => ({
+      id: `preset-${index}`,
+      name: 'Hills',
+      intervalsS: [45],
+      roundCount: 1,
+    }));
+    const app = await openTimer('RepeatTimer', {
+      data: { repeatPresets: [tabata, ...otherPresets] },
+    });
+    await pressByName('Tabata', 'radio');
+    await press('preset-form', 'form-delete', 'preset-form');
+    await typeText('preset-name', 'Strides');
+    await press('form-submit');
+
+    await pressByName('Undo');
+
+    expect(app.readStored('repeatPresets')).toHaveLength(20);
+  });
+
   test('refuses a 21st preset', async () => {
     const repeatPresets = times(20, (index) => ({ ...tabata, id: `preset-${index}` }));
     await openTimer('RepeatTimer', { data: { repeatPresets } });

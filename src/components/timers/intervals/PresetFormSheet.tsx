@@ -1,8 +1,11 @@
 import * as v from 'valibot';
+import { removeRecord } from '../../../domain/lists';
+import { MAX_PRESET_COUNT } from '../../../domain/timers/settings';
 import type { RepeatPreset } from '../../../domain/timers/types';
 import { useCollectionStore } from '../../../hooks/useCollection';
 import { useRecordActions } from '../../../hooks/useRecordActions';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useShowToast } from '../../../hooks/useShowToast';
 import { t } from '../../../i18n';
 import { createRequiredTextSchema } from '../../forms/formSchemas';
 import { TextField } from '../../forms/TextField';
@@ -20,10 +23,25 @@ const formSchema = v.object({
 
 /** Saving `preset` also loads it into the timer. */
 export function PresetFormSheet({ preset, isNew }: { preset: RepeatPreset; isNew: boolean }) {
-  const { saveRecord, deleteRecord } = useRecordActions(useCollectionStore('repeatPresets'));
+  const showToast = useShowToast();
+  const store = useCollectionStore('repeatPresets');
+  const { saveRecord } = useRecordActions(store);
   const [, updateRepeat] = useTimerSetting('repeat');
   const { id, name, ...repeat } = preset;
   const form = useSchemaForm(formSchema, { name, repeat });
+
+  /** Reads the store when called, because a preset can be saved before an Undo. */
+  function restorePreset() {
+    if (store.getState().value.length < MAX_PRESET_COUNT) saveRecord(preset);
+    else
+      showToast({ message: t('timers.presets.limit', { max: MAX_PRESET_COUNT }), isError: true });
+  }
+
+  function deletePreset(): boolean {
+    const isDeleted = store.update((presets) => removeRecord(presets, id));
+    if (isDeleted) showToast({ message: t('timers.deleted', { name }), onUndo: restorePreset });
+    return isDeleted;
+  }
 
   return (
     <FormSheet
@@ -32,7 +50,7 @@ export function PresetFormSheet({ preset, isNew }: { preset: RepeatPreset; isNew
       onSubmit={(values) =>
         saveRecord({ id, name: values.name, ...values.repeat }) && updateRepeat(values.repeat)
       }
-      onDelete={isNew ? undefined : () => deleteRecord(preset, t('timers.deleted', { name }))}
+      onDelete={isNew ? undefined : deletePreset}
     >
       <TextField
         testID="preset-name"
