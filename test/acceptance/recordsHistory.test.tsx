@@ -86,6 +86,14 @@ describe('progression', () => {
     expectChart('2022: 6.62, 2026: 7.31');
   });
 
+  test('gives the best in feet and inches for an imperial profile', async () => {
+    const historyResults = [createResult('long-jump', 701)];
+
+    await openRecords('Progression', { data: { historyResults }, profile: { units: 'imperial' } });
+
+    expect(screen.getByText(/· 23′ 0″/)).toBeOnTheScreen();
+  });
+
   test('leaves out training bests', async () => {
     const bests = [
       createBest('long-jump', 700),

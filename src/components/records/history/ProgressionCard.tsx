@@ -6,11 +6,16 @@ import type { Progression } from '../../../domain/records/progression';
 import { isTotal, type Performance } from '../../../domain/records/types';
 import { useCollection } from '../../../hooks/useCollection';
 import { t } from '../../../i18n';
+import { joinDetails } from '../../../i18n/formatText';
 import { YearChart } from '../../charts/YearChart';
 import { Card } from '../../common/Card';
 import { Text } from '../../common/Text';
 import { Headline } from '../Headline';
-import { formatPerformanceTitle, formatPerformanceValue } from '../performances/formatPerformance';
+import {
+  formatPerformanceInches,
+  formatPerformanceTitle,
+  formatPerformanceValue,
+} from '../performances/formatPerformance';
 import { useComparator } from '../performances/useComparator';
 
 const GAIN_FORMATTERS = {
@@ -42,7 +47,10 @@ export function ProgressionCard({ progression }: { progression: Progression<Perf
           year: getYear(best.date),
         })}
         value={formatPerformanceValue(best)}
-        unit={unit === 'time' ? undefined : t(`records.units.${unit}`)}
+        unit={joinDetails(
+          unit !== 'time' && t(`records.units.${unit}`),
+          formatPerformanceInches(best, profile),
+        )}
       >
         {gain > 0 && (
           <Text weight="semiBold" color="positive">

@@ -1,6 +1,5 @@
 import compact from 'lodash/compact';
 import { getDiscipline } from '../../../data/disciplines';
-import { findImperialText } from '../../../domain/marks/imperial';
 import { isTotal, type Performance } from '../../../domain/records/types';
 import { useCollection } from '../../../hooks/useCollection';
 import type { ColorName } from '../../../theme/colors';
@@ -10,6 +9,7 @@ import { ListRow } from '../../common/ListRow';
 import { Text } from '../../common/Text';
 import { GroupBar } from '../../marks/GroupBar';
 import {
+  formatPerformanceInches,
   formatPerformancePoints,
   formatPerformanceTitle,
   formatPerformanceValue,
@@ -37,10 +37,10 @@ export function PerformanceRow({
   ...rowProps
 }: PerformanceRowProps) {
   const profile = useCollection('profile');
-  const imperialText =
-    !isTotal(performance) &&
-    findImperialText(performance, getDiscipline(performance.disciplineId), profile.units);
-  const details = compact([imperialText, formatPerformancePoints(performance, profile)]);
+  const details = compact([
+    formatPerformanceInches(performance, profile),
+    formatPerformancePoints(performance, profile),
+  ]);
 
   return (
     <ListRow

@@ -9,6 +9,7 @@ import {
 import { findMarkPoints } from '../../../data/records/scoring';
 import type { CombinedEvent } from '../../../domain/events/types';
 import { formatEntry } from '../../../domain/marks/formatMark';
+import { findImperialText } from '../../../domain/marks/imperial';
 import type { Profile } from '../../../domain/profile';
 import { isMastersGroup } from '../../../domain/records/ageGroups';
 import type { Progression } from '../../../domain/records/progression';
@@ -74,6 +75,12 @@ export function formatPerformanceTitle(performance: Performance, profile: Profil
 export function formatPerformanceValue(performance: Performance): string {
   if (isTotal(performance)) return String(performance.total);
   return formatEntry(performance, getDiscipline(performance.disciplineId).kind);
+}
+
+/** Returns null unless `performance` is a field mark that is displayed in feet and inches. */
+export function formatPerformanceInches(performance: Performance, profile: Profile): string | null {
+  if (isTotal(performance)) return null;
+  return findImperialText(performance, getDiscipline(performance.disciplineId), profile.units);
 }
 
 /** Formats the points of a mark, or the unit of a total; null for a mark that no table scores. */
