@@ -1,5 +1,5 @@
 import uniqueId from 'lodash/uniqueId';
-import { createComparator } from '../src/data/records/equipment';
+import { createComparator } from '../src/data/records/comparator';
 import { DEFAULT_PROFILE } from '../src/domain/profile';
 
 export const comparator = createComparator(DEFAULT_PROFILE);

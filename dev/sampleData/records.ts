@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { getEvent, getEventDisciplines } from '../../src/data/events';
-import { createComparator } from '../../src/data/records/equipment';
+import { createComparator } from '../../src/data/records/comparator';
 import { extractSetResults } from '../../src/data/records/fromSets';
 import { addCalendarDays, getYear, type CalendarDate } from '../../src/domain/dates';
 import { getElement } from '../../src/domain/lists';

@@ -1,6 +1,5 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ReactNode } from 'react';
-import { parseCalendarDate } from '../../domain/dates';
+import { countDaysUntil, toCalendarDate } from '../../domain/dates';
 import { useProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
@@ -12,7 +11,7 @@ export function LastExportCard({ children }: { children?: ReactNode }) {
   const today = useToday();
 
   function formatElapsedDays(timestamp: number): string {
-    const dayCount = differenceInCalendarDays(parseCalendarDate(today), timestamp);
+    const dayCount = countDaysUntil(today, toCalendarDate(timestamp));
     return t('backup.lastExport.daysAgo', { count: Math.max(dayCount, 0) });
   }
 

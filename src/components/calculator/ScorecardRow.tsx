@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import styled from 'styled-components/native';
 import { formatDelta } from '../../domain/marks/formatMark';
-import { isMeasured } from '../../domain/marks/types';
 import type { ScoredRow } from '../../domain/scorecard/summarizeScorecard';
 import type { EntryStore } from '../../hooks/useMarkEntry';
 import { useProfile } from '../../hooks/useProfile';
@@ -68,7 +67,7 @@ export const ScorecardRow = memo(function ScorecardRow(props: ScorecardRowProps)
       detail={joinDetails(
         highlight && t(`calculator.${highlight}`),
         entry && points === null && t('calculator.row.afterWithdrawal'),
-        describeRow(isMeasured(entry) ? entry : undefined, parameters, units),
+        describeRow(entry, parameters, units),
       )}
       tone={highlight ? HIGHLIGHT_TONES[highlight] : 'plain'}
       parameters={parameters}

@@ -1,6 +1,6 @@
 import { formatMark } from '../../domain/marks/formatMark';
 import { findImperialText } from '../../domain/marks/imperial';
-import type { MeasuredEntry } from '../../domain/marks/types';
+import { isMeasured, type MarkEntry } from '../../domain/marks/types';
 import type { UnitSystem } from '../../domain/profile';
 import { correctMark, gradeMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
 import { t } from '../../i18n';
@@ -8,12 +8,12 @@ import { formatEquipment } from '../../i18n/formatEquipment';
 import { joinDetails } from '../../i18n/formatText';
 
 function formatScoringSteps(
-  entry: MeasuredEntry | undefined,
+  entry: MarkEntry | undefined,
   parameters: ScoringParameters,
 ): string | null {
   const { kind } = parameters.discipline;
   const factor = parameters.ageFactor?.toFixed(4);
-  if (!entry) return factor ? t('calculator.row.factor', { factor }) : null;
+  if (!isMeasured(entry)) return factor ? t('calculator.row.factor', { factor }) : null;
 
   const correctedMark = correctMark(entry.mark, parameters, entry.isHandTimed);
   const corrected = correctedMark === entry.mark ? '' : formatMark(correctedMark, kind);
@@ -25,12 +25,12 @@ function formatScoringSteps(
 
 /** Lists what an athlete needs to trace a score: feet and inches, equipment and each adjustment. */
 export function describeRow(
-  entry: MeasuredEntry | undefined,
+  entry: MarkEntry | undefined,
   parameters: ScoringParameters,
   units: UnitSystem,
 ): string {
   return joinDetails(
-    entry && findImperialText(entry, parameters.discipline, units),
+    isMeasured(entry) && findImperialText(entry, parameters.discipline, units),
     parameters.equipment && formatEquipment(parameters.equipment, units),
     formatScoringSteps(entry, parameters),
   );

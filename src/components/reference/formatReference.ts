@@ -8,7 +8,7 @@ import { t } from '../../i18n';
 /** Formats a group as "U20", "W55" or "M80+". */
 export function formatGroupName({ sex, age }: ReferenceGroup): string {
   if (typeof age !== 'number') return age;
-  return t(`reference.mastersGroups.${sex}`, { age: age === MAX_REFERENCE_AGE ? `${age}+` : age });
+  return t(`records.ageGroups.${sex}`, { age: age === MAX_REFERENCE_AGE ? `${age}+` : age });
 }
 
 /** Formats `age` as "U20", a five-year range such as "55–59", or "80+". */

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 import { formatDelta, formatMark } from '../../domain/marks/formatMark';
-import { createRequiredEntry, findImperialText } from '../../domain/marks/imperial';
+import { findRequiredImperialText } from '../../domain/marks/imperial';
 import type { Mark } from '../../domain/marks/types';
 import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
 import { buildScoringTable, type ScoringTableRow } from '../../domain/scoring/scoringTable';
@@ -44,11 +44,7 @@ const ScoringRow = memo(function ScoringRow({
   isHandTimed,
 }: ScoringTableProps & ScoringTableRow) {
   const units = useProfile((profile) => profile.units);
-  const imperialText = findImperialText(
-    createRequiredEntry(mark, parameters.discipline, units),
-    parameters.discipline,
-    units,
-  );
+  const imperialText = findRequiredImperialText(mark, parameters.discipline, units);
   const isResult = mark === centerMark;
   return (
     <TableRow

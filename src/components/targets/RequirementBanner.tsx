@@ -2,7 +2,7 @@ import { memo } from 'react';
 import styled from 'styled-components/native';
 import type { CombinedEvent } from '../../domain/events/types';
 import { formatMark, formatTime } from '../../domain/marks/formatMark';
-import { createRequiredEntry, findImperialText } from '../../domain/marks/imperial';
+import { findRequiredImperialText } from '../../domain/marks/imperial';
 import type { Mark } from '../../domain/marks/types';
 import { findRequirement, type Requirement } from '../../domain/scorecard/findRequirement';
 import { getRaceDistanceM } from '../../domain/scoring/scoreMark';
@@ -58,7 +58,7 @@ function MarkBanner({ event, requirement, mark }: MarkBannerProps) {
     if (!race)
       return joinDetails(
         formatRowName(parameters),
-        findImperialText(createRequiredEntry(mark, discipline, units), discipline, units),
+        findRequiredImperialText(mark, discipline, units),
       );
     return t('calculator.banner.lap', {
       time: formatTime(getTimeAt(LAP_DISTANCES_M[event.venue], race)),

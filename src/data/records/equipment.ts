@@ -1,21 +1,11 @@
-import memoize from 'lodash/memoize';
 import type { Equipment } from '../../domain/events/equipment';
 import type { CombinedEvent, DisciplineId } from '../../domain/events/types';
 import { getMainEventId, type Profile } from '../../domain/profile';
 import { isMastersGroup } from '../../domain/records/ageGroups';
-import { getSubjectId, type Comparator } from '../../domain/records/performances';
-import {
-  isTotal,
-  type AgeGroup,
-  type Performance,
-  type RecordedMark,
-} from '../../domain/records/types';
-import type { Formula } from '../../domain/scoring/formula';
-import { correctHandTime } from '../../domain/scoring/scoreMark';
+import type { AgeGroup, Performance, RecordedMark } from '../../domain/records/types';
 import { getDiscipline } from '../disciplines';
 import { findEquipment, findRowEquipment } from '../equipment';
 import { getEvent } from '../events';
-import { getFormula } from '../formulas';
 
 const ULTRAWEIGHT_EVENT_IDS = {
   M: 'ultraweight-pentathlon-men',
@@ -73,13 +63,6 @@ export function findMarkEquipment(context: MarkContext, profile: Profile): Equip
   );
 }
 
-/** Returns undefined if the mark's event does not include its discipline. */
-function findMarkFormula(context: MarkContext, profile: Profile): Formula | undefined {
-  const { rows } = getRecordEvent(context, profile);
-  const row = rows.find(({ disciplineId }) => disciplineId === context.disciplineId);
-  return row && getFormula(row.formulaId);
-}
-
 function getEquipmentKey(equipment: Equipment): string {
   switch (equipment.kind) {
     case 'label':
@@ -98,39 +81,4 @@ function getEquipmentKey(equipment: Equipment): string {
 export function getMarkSeriesKey(context: MarkContext, profile: Profile): string {
   const equipment = findMarkEquipment(context, profile);
   return `${context.disciplineId}/${equipment ? getEquipmentKey(equipment) : ''}`;
-}
-
-export function createComparator(profile: Profile): Comparator {
-  function getSeriesKey(performance: Performance): string {
-    if (!isTotal(performance)) return getMarkSeriesKey(performance, profile);
-    const { eventId, ageGroup, isAgeGraded } = performance;
-    const rowKeys = getEvent(eventId).rows.map(({ disciplineId }) =>
-      getMarkSeriesKey({ disciplineId, ageGroup, eventId }, profile),
-    );
-    return [eventId, isAgeGraded, ...rowKeys].join();
-  }
-
-  function getCacheKey(performance: Performance): string {
-    const isAgeGraded = isTotal(performance) && performance.isAgeGraded;
-    return [
-      getSubjectId(performance),
-      performance.eventId,
-      performance.ageGroup,
-      isAgeGraded,
-    ].join();
-  }
-
-  function getRating(performance: Performance): number {
-    if (isTotal(performance)) return performance.total;
-    const { disciplineId, mark, isHandTimed } = performance;
-    const discipline = getDiscipline(disciplineId);
-    if (discipline.kind !== 'track') return mark;
-    if (!isHandTimed) return -mark;
-
-    const equipment = findMarkEquipment(performance, profile);
-    const formula = findMarkFormula(performance, profile);
-    return -correctHandTime(mark, { discipline, equipment, formula }, isHandTimed);
-  }
-
-  return { getSeriesKey: memoize(getSeriesKey, getCacheKey), getRating };
 }

@@ -10,7 +10,8 @@ import { scoreEntry, type ScoringParameters } from '../../domain/scoring/scoreMa
 import { canGradeEvent } from '../editions';
 import { events } from '../events';
 import { resolveScoringParameters } from '../resolveScoringParameters';
-import { createComparator, findRowIndex, getMarkSeriesKey, getRecordEvent } from './equipment';
+import { createComparator } from './comparator';
+import { findRowIndex, getMarkSeriesKey, getRecordEvent } from './equipment';
 
 const standardEvents = events.filter(({ category }) => category !== 'national');
 

@@ -2,7 +2,8 @@ import type { DisciplineId, Sex } from './types';
 
 export const MIN_MASTERS_AGE = 35;
 
-export type OpenAgeGroup = 'U18' | 'U20' | 'Senior';
+export const OPEN_AGE_GROUPS = ['U18', 'U20', 'Senior'] as const;
+type OpenAgeGroup = (typeof OPEN_AGE_GROUPS)[number];
 
 /** Selects a specification: a named age group, or an age in years. */
 export type EquipmentAge = OpenAgeGroup | number;

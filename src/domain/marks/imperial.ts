@@ -78,3 +78,12 @@ export function findImperialText(
   if (discipline.kind === 'track' || !isImperial) return null;
   return formatInches(getEntryInches(entry, discipline.id));
 }
+
+/** Like `findImperialText`, for a `mark` that must be reached; see `createRequiredEntry`. */
+export function findRequiredImperialText(
+  mark: Mark,
+  discipline: Discipline,
+  units: UnitSystem,
+): string | null {
+  return findImperialText(createRequiredEntry(mark, discipline, units), discipline, units);
+}

@@ -1,9 +1,9 @@
 import range from 'lodash/range';
 import { calculateAge, getYear, type CalendarDate } from '../dates';
-import { MIN_MASTERS_AGE, type EquipmentAge } from '../events/equipment';
+import { MIN_MASTERS_AGE, OPEN_AGE_GROUPS, type EquipmentAge } from '../events/equipment';
 import type { CombinedEvent } from '../events/types';
 import { MAX_GRADING_AGE } from '../scoring/ageGrading';
-import { OPEN_AGE_GROUPS, type AgeGroup } from './types';
+import type { AgeGroup } from './types';
 
 const YEARS_PER_MASTERS_GROUP = 5;
 

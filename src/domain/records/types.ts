@@ -3,8 +3,6 @@ import type { EquipmentAge } from '../events/equipment';
 import type { DisciplineId } from '../events/types';
 import type { MeasuredEntry } from '../marks/types';
 
-export const OPEN_AGE_GROUPS = ['U18', 'U20', 'Senior'] as const;
-
 /**
  * Selects the implements and hurdles. A masters group is its lowest age (50 for M50). Null is the
  * event's own group, for national formats outside the international groups (U16, schools).

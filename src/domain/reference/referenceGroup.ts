@@ -1,8 +1,7 @@
 import type { CalendarDate } from '../dates';
-import type { EquipmentAge } from '../events/equipment';
+import { OPEN_AGE_GROUPS, type EquipmentAge } from '../events/equipment';
 import type { Sex } from '../events/types';
 import { findAthleteAgeGroup, isMastersGroup, MASTERS_AGE_GROUPS } from '../records/ageGroups';
-import { OPEN_AGE_GROUPS } from '../records/types';
 
 export type ReferenceGroup = { sex: Sex; age: EquipmentAge };
 

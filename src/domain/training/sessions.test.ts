@@ -1,5 +1,5 @@
 import { CIRCUIT, RUN, WEIGHTS } from '../../../test/trainingSessions';
-import { calculateTotals, searchSessions, toCircuit } from './sessions';
+import { calculateTotals, searchSessions, toCircuitPlan } from './sessions';
 
 test('distance is reps times rep distance', () => {
   expect(calculateTotals(RUN).distanceM).toBe(1800);
@@ -14,7 +14,7 @@ test('a bodyweight exercise adds reps but no load', () => {
 });
 
 test('a station without a rest has a rest of zero in the timer', () => {
-  const { stations } = toCircuit({ ...CIRCUIT, items: [{ label: 'Plank', workS: 40 }] });
+  const { stations } = toCircuitPlan({ ...CIRCUIT, items: [{ label: 'Plank', workS: 40 }] });
 
   expect(stations).toEqual([{ label: 'Plank', workS: 40, restS: 0 }]);
 });

@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { getElement } from '../lists';
+import type { IntervalPlan } from '../timers/types';
 import type { Session, SessionContent, SessionItem } from './types';
 
 export type SessionTotals = {
@@ -64,7 +65,7 @@ export function swapWithNext(items: SessionItem[], index: number): SessionItem[]
 }
 
 /** Converts a circuit session to the input of the circuit timer. */
-export function toCircuit({ name, roundCount, items }: SessionContent) {
+export function toCircuitPlan({ name, roundCount, items }: SessionContent): IntervalPlan {
   const stations = items.map(({ label, workS = 0, restS = 0 }) => ({ label, workS, restS }));
-  return { name, roundCount, stations };
+  return { kind: 'circuit', name, roundCount, stations };
 }

@@ -11,10 +11,11 @@ import { PlanSummary } from '../../components/timers/intervals/PlanSummary';
 import { SavedCircuitsCard } from '../../components/timers/intervals/SavedCircuitsCard';
 import { StationFormSheet } from '../../components/timers/intervals/StationFormSheet';
 import { StationRow } from '../../components/timers/intervals/StationRow';
-import { useStartCircuit } from '../../components/timers/useStartCircuit';
+import { useStartPlan } from '../../components/timers/intervals/useStartPlan';
 import { useTimerSetting } from '../../components/timers/useTimerSetting';
 import { useVoiceAction } from '../../components/timers/useVoiceAction';
 import { MAX_STATION_COUNT } from '../../domain/timers/settings';
+import type { IntervalPlan } from '../../domain/timers/types';
 import { useCollection } from '../../hooks/useCollection';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { t } from '../../i18n';
@@ -22,9 +23,9 @@ import { t } from '../../i18n';
 function CircuitSetup() {
   const openSheet = useOpenSheet();
   const [{ stations, roundCount }, updateCircuit] = useTimerSetting('circuit');
-  const startCircuit = useStartCircuit();
+  const startPlan = useStartPlan();
   const header = { title: t('timers.circuit.title'), actions: [useVoiceAction()] };
-  const circuit = { name: '', stations, roundCount };
+  const plan: IntervalPlan = { kind: 'circuit', name: '', stations, roundCount };
   const rows = stations.map((station, index) => ({ id: String(index), station, index }));
 
   const editStation = (index: number) =>
@@ -61,7 +62,7 @@ function CircuitSetup() {
               testID="circuit-start"
               icon="play"
               label={t('timers.start')}
-              onPress={() => startCircuit(circuit)}
+              onPress={() => startPlan(plan)}
             />
           </Fill>
         </Row>
@@ -71,7 +72,7 @@ function CircuitSetup() {
         header={
           <Stack $gap="md">
             <SavedCircuitsCard />
-            <PlanSummary plan={{ kind: 'circuit', ...circuit }} />
+            <PlanSummary plan={plan} />
             <ListCard>
               <RoundCountRow
                 value={roundCount}

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
+import { OPEN_AGE_GROUPS } from '../../domain/events/equipment';
 import type { Identified } from '../../domain/lists';
 import {
   BEST_TYPES,
   CUE_KINDS,
   MEDICATION_KINDS,
-  OPEN_AGE_GROUPS,
   SETUP_KINDS,
   type Best,
   type HistoryResult,

@@ -5,7 +5,6 @@ import { resolveAthleteParameters } from '../../../data/competitions';
 import { scoreAthlete } from '../../../domain/competition/scoreAthlete';
 import type { Athlete, Competition } from '../../../domain/competition/types';
 import { getElement } from '../../../domain/lists';
-import { isMeasured } from '../../../domain/marks/types';
 import type { EntryStore } from '../../../hooks/useMarkEntry';
 import { useProfile } from '../../../hooks/useProfile';
 import { t } from '../../../i18n';
@@ -53,7 +52,7 @@ export const AthleteMarkRow = memo(function AthleteMarkRow({
   const detail = joinDetails(
     total > 0 && t('competitions.marks.total', { total }),
     formatAge(athlete.age, editionId),
-    describeRow(isMeasured(entry) ? entry : undefined, parameters, units),
+    describeRow(entry, parameters, units),
   );
 
   return (

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { isMeasured } from '../../../domain/marks/types';
 import type { ScoredRow } from '../../../domain/scorecard/summarizeScorecard';
 import type { EntryStore } from '../../../hooks/useMarkEntry';
 import { useProfile } from '../../../hooks/useProfile';
@@ -32,7 +31,7 @@ export const DisciplineMarkRow = memo(function DisciplineMarkRow({
       title={formatRowName(parameters)}
       detail={joinDetails(
         entry && points === null && t('calculator.row.afterWithdrawal'),
-        describeRow(isMeasured(entry) ? entry : undefined, parameters, units),
+        describeRow(entry, parameters, units),
       )}
       leading={<GroupBar $group={parameters.discipline.group} />}
       onPress={() => onSelect(index)}

@@ -1,12 +1,8 @@
 import uniq from 'lodash/uniq';
 import { getEvent } from '../../../data/events';
+import { OPEN_AGE_GROUPS } from '../../../domain/events/equipment';
 import { getEventAgeGroup, MASTERS_AGE_GROUPS } from '../../../domain/records/ageGroups';
-import {
-  isTotal,
-  OPEN_AGE_GROUPS,
-  type AgeGroup,
-  type Performance,
-} from '../../../domain/records/types';
+import { isTotal, type AgeGroup, type Performance } from '../../../domain/records/types';
 import { useCollection } from '../../../hooks/useCollection';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { t } from '../../../i18n';

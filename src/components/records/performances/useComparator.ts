@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { createComparator } from '../../../data/records/equipment';
+import { createComparator } from '../../../data/records/comparator';
 import type { Comparator } from '../../../domain/records/performances';
 import { useCollection } from '../../../hooks/useCollection';
 

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { toCircuit } from '../../../domain/training/sessions';
+import { toCircuitPlan } from '../../../domain/training/sessions';
 import type { Session } from '../../../domain/training/types';
 import { useCollection } from '../../../hooks/useCollection';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
@@ -10,7 +10,7 @@ import { ListRow } from '../../common/ListRow';
 import { VirtualList } from '../../common/VirtualList';
 import { Sheet } from '../../sheets/Sheet';
 import { SessionRow } from '../../training/sessions/SessionRow';
-import { useStartCircuit } from '../useStartCircuit';
+import { useStartPlan } from './useStartPlan';
 
 type SavedCircuitsSheetProps = { sessions: Session[]; onSelect: (session: Session) => void };
 
@@ -45,11 +45,11 @@ function SavedCircuitsSheet({ sessions, onSelect }: SavedCircuitsSheetProps) {
 /** Starts a circuit session from the training library; renders nothing if there is none. */
 export function SavedCircuitsCard() {
   const openSheet = useOpenSheet();
-  const startCircuit = useStartCircuit();
+  const startPlan = useStartPlan();
   const sessions = useCollection('sessions').filter(({ type }) => type === 'circuit');
   if (sessions.length === 0) return null;
 
-  const startSession = (session: Session) => startCircuit(toCircuit(session));
+  const startSession = (session: Session) => startPlan(toCircuitPlan(session));
   return (
     <ListCard>
       <ListRow

@@ -1,5 +1,4 @@
 import { MAX_ITEM_COUNT } from '../../../domain/training/limits';
-import { replaceElement } from '../../../domain/training/replaceElement';
 import { swapWithNext } from '../../../domain/training/sessions';
 import type { SessionItem, SessionType } from '../../../domain/training/types';
 import { useProfile } from '../../../hooks/useProfile';
@@ -29,8 +28,8 @@ export function ItemListField({ type, value: items, error, onChange }: ItemListF
   const units = useProfile((profile) => profile.units);
 
   /** Returns true, which closes the item's sheet. */
-  function replaceItem(index: number, item: SessionItem | null): boolean {
-    onChange(replaceElement(items, index, item));
+  function submitItems(nextItems: SessionItem[]): boolean {
+    onChange(nextItems);
     return true;
   }
 
@@ -41,8 +40,8 @@ export function ItemListField({ type, value: items, error, onChange }: ItemListF
         title={t(`training.editor.${type}.${isNew ? 'addItem' : 'editItem'}`)}
         type={type}
         item={item}
-        onSubmit={(editedItem) => replaceItem(index, editedItem)}
-        onDelete={isNew ? undefined : () => replaceItem(index, null)}
+        onSubmit={(editedItem) => submitItems(items.toSpliced(index, 1, editedItem))}
+        onDelete={isNew ? undefined : () => submitItems(items.toSpliced(index, 1))}
       />,
     );
   }

@@ -1,13 +1,13 @@
-import { toCircuit } from '../../../domain/training/sessions';
+import { toCircuitPlan } from '../../../domain/training/sessions';
 import type { SessionContent } from '../../../domain/training/types';
 import { t } from '../../../i18n';
 import { RowIconButton } from '../../common/RowIconButton';
-import { useStartCircuit } from '../../timers/useStartCircuit';
+import { useStartPlan } from '../../timers/intervals/useStartPlan';
 
 type StartCircuitButtonProps = { session: SessionContent; isLast?: boolean };
 
 export function StartCircuitButton({ session, isLast }: StartCircuitButtonProps) {
-  const startCircuit = useStartCircuit();
+  const startPlan = useStartPlan();
   return (
     <RowIconButton
       testID="session-start"
@@ -16,7 +16,7 @@ export function StartCircuitButton({ session, isLast }: StartCircuitButtonProps)
       size={30}
       color="sprints"
       label={t('training.library.start', { name: session.name })}
-      onPress={() => startCircuit(toCircuit(session))}
+      onPress={() => startPlan(toCircuitPlan(session))}
     />
   );
 }
