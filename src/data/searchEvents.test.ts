@@ -30,7 +30,7 @@ test.each([
   ['zehnkampf', 'decathlon-men'],
   ['decathalon', 'decathlon-men'],
   ['double decathlon', 'icosathlon-men'],
-  ['womens double heptathlon', 'tetradecathlon-women'],
+  ['double heptathlon', 'tetradecathlon-women'],
   ['weight pentathlon', 'throws-pentathlon-men'],
   ['high school', 'id-high-school-m-pentathlon'],
   ['hept', 'heptathlon-women'],
