@@ -26,7 +26,7 @@ export function HomeTile({ icon, color, title, subtitle, ...touchableProps }: Ho
       <IconBadge icon={icon} color={color} />
       <Stack>
         <Text weight="bold">{title}</Text>
-        <Text variant="caption" color="muted" numberOfLines={2}>
+        <Text variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {subtitle}
         </Text>
       </Stack>

@@ -16,6 +16,7 @@ import { TouchableCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Fill, Row, Stack } from '../common/Layout';
 import { Text } from '../common/Text';
+import { MainEventCard } from './MainEventCard';
 
 function findLatestDraft(drafts: Record<string, Draft>): Draft | undefined {
   return maxBy(Object.values(drafts).filter(hasEntries), 'updatedAt');
@@ -37,11 +38,11 @@ function describeNextStep(draft: Draft, summary: ScorecardSummary): string {
   );
 }
 
-/** Opens the most recently changed draft that has a mark; renders nothing if there is none. */
+/** Opens the most recently changed draft that has a mark, or the main event if there is none. */
 export function ResumeCard() {
   const navigation = useNavigation();
   const draft = useCollectionSelector('drafts', findLatestDraft);
-  if (!draft) return null;
+  if (!draft) return <MainEventCard />;
 
   const event = getEvent(draft.eventId);
   const summary = scoreScorecard(draft);
@@ -79,7 +80,7 @@ export function ResumeCard() {
         </Row>
       </Stack>
       <ProgressBar rows={rows} blankColor="accentBorder" />
-      <Text variant="caption" color="muted">
+      <Text variant="caption" weight="semiBold">
         {describeNextStep(draft, summary)}
       </Text>
     </TouchableCard>
