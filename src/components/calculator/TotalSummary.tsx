@@ -22,7 +22,9 @@ const WrappingRow = styled(Row)`
 function Figure({ label, value, color, testID, isCompact }: Stat & { isCompact: boolean }) {
   return (
     <Stack accessible $align="flex-end">
-      <Text variant="label">{label}</Text>
+      <Text variant="label" allowFontScaling={!isCompact}>
+        {label}
+      </Text>
       <Text
         testID={testID}
         variant={isCompact ? 'heading' : 'title'}
@@ -63,7 +65,11 @@ export const TotalSummary = memo(function TotalSummary({
               {total}
             </Text>
             <Stack>
-              {isCompact && <Text variant="label">{progress}</Text>}
+              {isCompact && (
+                <Text variant="label" allowFontScaling={false}>
+                  {progress}
+                </Text>
+              )}
               {event.scoringStatus === 'estimated' && (
                 <Text variant="label" color="accentText">
                   {t('calculator.estimated')}

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo } from 'react';
+import styled from 'styled-components/native';
 import { CalculatorMenuSheet } from '../../components/calculator/CalculatorMenuSheet';
 import { ScorecardControls } from '../../components/calculator/ScorecardControls';
 import { ScorecardKeypad } from '../../components/calculator/ScorecardKeypad';
@@ -20,6 +21,14 @@ import { useRecentEvent } from '../../hooks/useRecentEvent';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { t } from '../../i18n';
 import { formatEventDivision } from '../../i18n/formatText';
+import { getColor } from '../../theme/colors';
+import { spacing } from '../../theme/tokens';
+
+const Summary = styled(Inset)`
+  padding-bottom: ${spacing.xs}px;
+  border-bottom-width: 1px;
+  border-color: ${getColor('border')};
+`;
 
 export function CalculatorScreen({ route }: StaticScreenProps<{ eventId: string }>) {
   const openSheet = useOpenSheet();
@@ -67,7 +76,7 @@ export function CalculatorScreen({ route }: StaticScreenProps<{ eventId: string 
       footer={!isKeypadVisible && <ShowKeypadButton onPress={showKeypad} />}
     >
       <FontScaleLimit>
-        <Inset $gap="xs">
+        <Summary $gap="xs">
           <TotalSummary
             event={event}
             summary={summary}
@@ -83,7 +92,7 @@ export function CalculatorScreen({ route }: StaticScreenProps<{ eventId: string 
             areSprintsHandTimed={draft.areSprintsHandTimed}
             updateDraft={updateDraft}
           />
-        </Inset>
+        </Summary>
       </FontScaleLimit>
       <ScorecardTable event={event} scorecardEntry={scorecardEntry} />
     </Screen>

@@ -4,7 +4,8 @@ import styled from 'styled-components/native';
 import type { Competition } from '../../../domain/competition/types';
 import type { Discipline } from '../../../domain/events/types';
 import { t } from '../../../i18n';
-import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
+import { getColor } from '../../../theme/colors';
+import { MAX_FIXED_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
 import { Chip } from '../../common/Chip';
 import { Fill, Row } from '../../common/Layout';
 import { Text } from '../../common/Text';
@@ -20,7 +21,9 @@ type MarksToolbarProps = {
 
 const Container = styled(Row)`
   min-height: ${MIN_TOUCH_SIZE}px;
-  padding: 0 ${spacing.lg}px;
+  padding: 0 ${spacing.lg}px ${spacing.xs}px;
+  border-bottom-width: 1px;
+  border-color: ${getColor('border')};
 `;
 
 export const MarksToolbar = memo(function MarksToolbar({
@@ -41,7 +44,7 @@ export const MarksToolbar = memo(function MarksToolbar({
   return (
     <Container $gap="sm">
       <Fill>
-        <Text testID="entered-count" variant="label">
+        <Text testID="entered-count" variant="label" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {t('competitions.marks.entered', { enteredCount, starterCount: cells.length })}
         </Text>
       </Fill>
