@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { CombinedEvent } from '../../domain/events/types';
 import { formatMark } from '../../domain/marks/formatMark';
 import { createRequiredEntry } from '../../domain/marks/imperial';
@@ -24,6 +25,8 @@ type ReverseResultProps = {
   event: CombinedEvent;
   parameters: ScoringParameters;
   isHandTimed: boolean;
+  /** The controls below the result card. */
+  scoringOptions: ReactNode;
   pointsText: string;
   isEditing: boolean;
   onPress: () => void;
@@ -33,6 +36,7 @@ export function ReverseResult({
   event,
   parameters,
   isHandTimed,
+  scoringOptions,
   ...cardProps
 }: ReverseResultProps) {
   const openSheet = useOpenSheet();
@@ -48,6 +52,7 @@ export function ReverseResult({
     return (
       <>
         <RequiredMarkCard {...cardProps} markText={null} detail="" />
+        {scoringOptions}
         <Notice severity={required.kind === 'unreachable' ? 'warning' : 'info'} message={message} />
       </>
     );
@@ -71,6 +76,7 @@ export function ReverseResult({
             : formatRangeWarning(mark, parameters.discipline),
         )}
       />
+      {scoringOptions}
       {parameters.discipline.group === 'distance' ? (
         <RacePlan
           key={event.venue}

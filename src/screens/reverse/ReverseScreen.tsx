@@ -69,6 +69,21 @@ export function ReverseScreen() {
     />
   );
 
+  const scoringOptions = (
+    <ChipRow>
+      <AgeGradingChip event={event} date={today} value={ageGrading} onChange={setAgeGrading} />
+      {parameters.discipline.kind === 'track' && (
+        <Chip
+          testID="hand-time"
+          role="switch"
+          label={t('calculator.timing.chip')}
+          isSelected={isHandTimed}
+          onPress={() => setIsHandTimed(!isHandTimed)}
+        />
+      )}
+    </ChipRow>
+  );
+
   return (
     <Screen title={t('reverse.title')} keypad={isEditing && keypad}>
       <Stack $gap="xs">
@@ -78,41 +93,23 @@ export function ReverseScreen() {
           valueText={formatEventTitle(event)}
           onPress={() => openSheet(<EventPickerSheet onSelect={selectEvent} />)}
         />
-        <Stack>
-          <ChipGroup
-            key={event.id}
-            label={t('calculator.columns.discipline')}
-            options={rowParameters.map((row, value) => ({
-              value,
-              label: formatRowName(row),
-              testID: `discipline-${row.discipline.id}`,
-            }))}
-            value={rowIndex}
-            onChange={selectRow}
-          />
-          <ChipRow>
-            <AgeGradingChip
-              event={event}
-              date={today}
-              value={ageGrading}
-              onChange={setAgeGrading}
-            />
-            {parameters.discipline.kind === 'track' && (
-              <Chip
-                testID="hand-time"
-                role="switch"
-                label={t('calculator.timing.chip')}
-                isSelected={isHandTimed}
-                onPress={() => setIsHandTimed(!isHandTimed)}
-              />
-            )}
-          </ChipRow>
-        </Stack>
+        <ChipGroup
+          key={event.id}
+          label={t('calculator.columns.discipline')}
+          options={rowParameters.map((row, value) => ({
+            value,
+            label: formatRowName(row),
+            testID: `discipline-${row.discipline.id}`,
+          }))}
+          value={rowIndex}
+          onChange={selectRow}
+        />
       </Stack>
       <ReverseResult
         event={event}
         parameters={parameters}
         isHandTimed={isHandTimed}
+        scoringOptions={scoringOptions}
         pointsText={pointsInput.text}
         isEditing={isEditing}
         onPress={editPoints}
