@@ -1,5 +1,6 @@
 import upperFirst from 'lodash/upperFirst';
 import { memo } from 'react';
+import styled from 'styled-components/native';
 import { getEvent } from '../../../data/events';
 import type { LeaderProjection } from '../../../domain/competition/passingMarks';
 import type { Standing } from '../../../domain/competition/standings';
@@ -7,6 +8,7 @@ import type { Competition } from '../../../domain/competition/types';
 import { t } from '../../../i18n';
 import { BLANK_TEXT, joinDetails } from '../../../i18n/formatText';
 import type { ColorName } from '../../../theme/colors';
+import { radii } from '../../../theme/tokens';
 import { Badge } from '../../common/Badge';
 import { Stack } from '../../common/Layout';
 import { ListRow } from '../../common/ListRow';
@@ -16,10 +18,15 @@ import { describePassingMark, formatGap, formatTotal, listStandingNotes } from '
 
 const MEDAL_COLORS: Partial<Record<number, ColorName>> = { 1: 'gold', 2: 'muted', 3: 'accentText' };
 
+const Medal = styled(Badge)`
+  border-radius: ${radii.pill}px;
+  border: 2px solid ${({ theme, $color }) => theme.colors[$color]};
+`;
+
 function RankBadge({ rank }: Pick<Standing, 'rank'>) {
   const medalColor = rank === null ? undefined : MEDAL_COLORS[rank];
   return (
-    <Badge $color={medalColor ?? 'card'}>
+    <Medal $color={medalColor ?? 'card'}>
       <Text
         weight="extraBold"
         color={medalColor ? 'text' : 'muted'}
@@ -33,7 +40,7 @@ function RankBadge({ rank }: Pick<Standing, 'rank'>) {
       >
         {rank ?? BLANK_TEXT}
       </Text>
-    </Badge>
+    </Medal>
   );
 }
 
