@@ -119,6 +119,18 @@ test('totals the bests in the main event', async () => {
   expect(screen.getByTestId('bests-total')).toHaveTextContent('9126');
 });
 
+test('names a few missing disciplines in full', async () => {
+  await openBests(decathlonBests.slice(2));
+
+  expect(screen.getByText('Missing: 100 m, Long jump')).toBeOnTheScreen();
+});
+
+test('abbreviates a long list of missing disciplines', async () => {
+  await openBests(decathlonBests.slice(5));
+
+  expect(screen.getByText('Missing: 100, LJ, SP, HJ, 400')).toBeOnTheScreen();
+});
+
 test('leaves a lighter implement out of the total', async () => {
   await openBests([...decathlonBests, createBest('shot-put', 1900, { ageGroup: 'U18' })]);
 

@@ -3,6 +3,7 @@ import type { Identified } from '../../domain/lists';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { t } from '../../i18n';
 import { EmptyState } from '../common/EmptyState';
+import { FontScaleLimit } from '../common/FontScaleLimit';
 import { Fill, Inset } from '../common/Layout';
 import { Screen } from '../common/Screen';
 import { VirtualList, type ListSection } from '../common/VirtualList';
@@ -56,7 +57,11 @@ export function RecordListScreen<T extends Identified>({
       isScrollable={false}
     >
       <Fill $gap="sm">
-        <Inset>{filters}</Inset>
+        {filters ? (
+          <Inset>
+            <FontScaleLimit>{filters}</FontScaleLimit>
+          </Inset>
+        ) : null}
         <VirtualList
           key={filterKey}
           testID="record-list"

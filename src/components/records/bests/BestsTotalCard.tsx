@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import keyBy from 'lodash/keyBy';
 import sumBy from 'lodash/sumBy';
 import styled from 'styled-components/native';
+import { getDiscipline } from '../../../data/disciplines';
 import { getMainEvent } from '../../../data/records/equipment';
 import { findMarkPoints, matchBestsToRows } from '../../../data/records/scoring';
 import type { CombinedEvent } from '../../../domain/events/types';
@@ -30,6 +31,9 @@ import {
   formatEventName,
   formatMarkTitle,
 } from '../performances/formatPerformance';
+
+/** A longer list of missing disciplines uses their short names. */
+const MAX_FULL_NAME_COUNT = 4;
 
 // The negative margin aligns the buttons' labels with the card's text.
 const Actions = styled(Row)`
@@ -79,8 +83,11 @@ export function BestsTotalCard({ bests }: { bests: Best[] }) {
 
   const rows = matchBestsToRows(bests, event, ageGroup, profile);
   const eventBests = rows.flatMap(({ best }) => best ?? []);
-  const missingNames = rows.flatMap(({ best, context }) =>
-    best ? [] : formatMarkTitle(context, profile),
+  const missingRows = rows.filter(({ best }) => !best);
+  const missingNames = missingRows.map(({ context }) =>
+    missingRows.length > MAX_FULL_NAME_COUNT
+      ? getDiscipline(context.disciplineId).shortName
+      : formatMarkTitle(context, profile),
   );
   const total = sumBy(eventBests, (best) => findMarkPoints({ ...best, eventId }, profile) ?? 0);
   const eventName = formatEventName(event, profile, formatAgeGroup({ ageGroup, eventId }, profile));
@@ -99,7 +106,7 @@ export function BestsTotalCard({ bests }: { bests: Best[] }) {
         )}
       />
       {missingNames.length > 0 && (
-        <Text variant="caption" color="muted" numberOfLines={2}>
+        <Text variant="caption" color="muted">
           {t('records.bests.missing', { names: missingNames.join(', ') })}
         </Text>
       )}

@@ -20,7 +20,7 @@ const Container = styled(Row)`
 `;
 
 const SubjectColumn = styled(Fill)`
-  flex: 1.6;
+  flex: 1.4;
 `;
 
 /** Offers only the events, disciplines and years that the history contains. */

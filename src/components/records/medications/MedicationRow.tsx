@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import type { Medication } from '../../../domain/records/types';
 import { useOpenSheet } from '../../../hooks/useSheet';
+import { joinDetails } from '../../../i18n/formatText';
 import { IconBadge } from '../../common/Badge';
 import { ListRow } from '../../common/ListRow';
 import { formatPeriod } from './formatDeclaration';
@@ -19,7 +20,7 @@ export function MedicationRow({ medication }: { medication: Medication }) {
       testID="medication"
       leading={<IconBadge {...KIND_BADGES[kind]} />}
       title={name}
-      subtitle={compact([dose, formatPeriod(medication), notes]).join('\n')}
+      subtitle={compact([dose, joinDetails(formatPeriod(medication), notes)]).join('\n')}
       subtitleLineCount={4}
       onPress={() => openSheet(<MedicationFormSheet medication={medication} />)}
     />
