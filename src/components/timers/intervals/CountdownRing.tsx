@@ -12,9 +12,11 @@ import { Text } from '../../common/Text';
 import { useElapsedMs } from '../useElapsedMs';
 import { formatActivity, formatStepName, getStepColor } from './describePlan';
 
-const STROKE_WIDTH = 14;
-/** From ten minutes, the largest digits no longer fit inside the ring. */
-const MAX_GIANT_DURATION_MS = 599_000;
+export const STROKE_WIDTH = 14;
+
+/** `maxGiantDurationMs` is the longest phase whose largest digits fit inside the ring. */
+const SMALL_RING = { size: 250, maxGiantDurationMs: 599_000 };
+const LARGE_RING = { size: 300, maxGiantDurationMs: 3_599_000 };
 
 type CountdownRingProps = { run: IntervalRun; phase: Phase };
 
@@ -29,7 +31,12 @@ const Activity = styled(Text)`
   max-width: 62%;
 `;
 
-function RemainingTime({ run, phase, size }: CountdownRingProps & { size: number }) {
+function RemainingTime({
+  run,
+  phase,
+  size,
+  maxGiantDurationMs,
+}: CountdownRingProps & typeof SMALL_RING) {
   const { colors } = useTheme();
   const remainingMs = Math.max(0, phase.endMs - useElapsedMs(run.checkpoint));
   const center = size / 2;
@@ -52,7 +59,7 @@ function RemainingTime({ run, phase, size }: CountdownRingProps & { size: number
       <Text
         testID="run-remaining"
         role="timer"
-        variant={phase.durationMs > MAX_GIANT_DURATION_MS ? 'hero' : 'giant'}
+        variant={phase.durationMs > maxGiantDurationMs ? 'hero' : 'giant'}
         isNumeric
       >
         {formatRemainingTime(remainingMs)}
@@ -63,12 +70,12 @@ function RemainingTime({ run, phase, size }: CountdownRingProps & { size: number
 
 export function CountdownRing({ run, phase }: CountdownRingProps) {
   const isShortScreen = useIsShortScreen();
-  const size = isShortScreen ? 250 : 300;
+  const ring = isShortScreen ? SMALL_RING : LARGE_RING;
   useAnnounceChange(formatActivity(run.plan, phase));
   const status = phase.kind === 'work' ? formatStepName(phase) : t('timers.run.timeLeft');
 
   return (
-    <Container $size={size}>
+    <Container $size={ring.size}>
       <Text
         testID="run-status"
         variant="label"
@@ -76,7 +83,7 @@ export function CountdownRing({ run, phase }: CountdownRingProps) {
       >
         {isRunning(run) ? status : t('timers.paused')}
       </Text>
-      <RemainingTime run={run} phase={phase} size={size} />
+      <RemainingTime run={run} phase={phase} {...ring} />
       <Activity
         testID="run-activity"
         variant={isShortScreen ? 'heading' : 'title'}

@@ -3,6 +3,7 @@ import { isRunning } from '../../../domain/timers/checkpoint';
 import type { IntervalRun } from '../../../domain/timers/types';
 import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
+import { FontScaleLimit } from '../../common/FontScaleLimit';
 import { Fill, Row, Stack } from '../../common/Layout';
 import { Screen } from '../../common/Screen';
 import { useVoiceAction } from '../useVoiceAction';
@@ -58,7 +59,9 @@ export function IntervalRunView({ run }: { run: IntervalRun }) {
       <RingArea $align="center" $justify="center">
         <CountdownRing run={run} phase={phase} />
       </RingArea>
-      <RunProgress run={run} phase={phase} />
+      <FontScaleLimit>
+        <RunProgress run={run} phase={phase} />
+      </FontScaleLimit>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { formatDuration } from '../../../domain/timers/duration';
 import type { SprintStartSettings } from '../../../domain/timers/types';
 import { t } from '../../../i18n';
 import { Chip } from '../../common/Chip';
+import { FontScaleLimit } from '../../common/FontScaleLimit';
 import { Fill, Row } from '../../common/Layout';
 import { ListCard } from '../../common/ListCard';
 import { SegmentedControl } from '../../common/SegmentedControl';
@@ -41,14 +42,16 @@ export function StartModeRow({ settings: { isHandsFree, isFlashOn }, onChange }:
 
 export function PreparationCard({ settings, onChange }: OptionProps) {
   return (
-    <ListCard>
-      <StepperRow
-        {...PREPARATION_RANGE_S}
-        title={t('timers.sprintStart.preparation')}
-        value={settings.preparationS}
-        formatValue={formatDuration}
-        onChange={(preparationS) => onChange({ preparationS })}
-      />
-    </ListCard>
+    <FontScaleLimit>
+      <ListCard>
+        <StepperRow
+          {...PREPARATION_RANGE_S}
+          title={t('timers.sprintStart.preparation')}
+          value={settings.preparationS}
+          formatValue={formatDuration}
+          onChange={(preparationS) => onChange({ preparationS })}
+        />
+      </ListCard>
+    </FontScaleLimit>
   );
 }

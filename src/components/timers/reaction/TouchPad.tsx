@@ -81,7 +81,7 @@ export function TouchPad({
       $border={colors.border}
     >
       <Icon name={icon} size={44} color={colors.icon} />
-      <Text variant="stat" align="center" color={colors.title}>
+      <Text variant={tone === 'flash' ? 'giant' : 'stat'} align="center" color={colors.title}>
         {title}
       </Text>
       {reactionMs !== undefined && <ReactionTime reactionMs={reactionMs} variant="giant" />}

@@ -43,6 +43,7 @@ export function LaneControls({ lane, isDual }: { lane: StopwatchLane; isDual: bo
         <TouchDownButton
           {...getButtonProps(isLaneRunning ? t('timers.stopwatch.lap') : startLabel)}
           testID={`lane-${laneNumber}-main`}
+          variant={isDual && !isLaneRunning ? 'secondary' : 'primary'}
           disabled={!canRecordLap(lane) && !canStartLane(lane)}
           onTouchDown={() => (isLaneRunning ? recordLaps([laneNumber]) : startLanes([laneNumber]))}
         />

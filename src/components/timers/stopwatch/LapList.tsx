@@ -46,7 +46,7 @@ export function LapRow({ lap: { lapNumber, lapMs, totalMs, extreme } }: { lap: L
       <Cell color="muted">{t('timers.stopwatch.lapNumber', { lapNumber })}</Cell>
       <Fill>
         {extreme && (
-          <Cell variant="label" color={color} numberOfLines={1}>
+          <Cell variant="label" color={color} numberOfLines={1} allowFontScaling={false}>
             {t(`timers.stopwatch.${extreme}`)}
           </Cell>
         )}

@@ -74,15 +74,11 @@ export function RunSheet({ initialRun }: { initialRun: StopwatchRun }) {
       isScrollable={false}
       footer={
         <>
-          <Button
-            icon="share-outline"
-            label={t('common.share')}
-            onPress={() => shareText(formatRunText(run))}
-          />
           <Row $gap="sm">
             <Fill>
               <Button
                 variant="destructive"
+                icon="trash-outline"
                 isCompact
                 label={t('common.delete')}
                 onPress={deleteRun}
@@ -91,12 +87,18 @@ export function RunSheet({ initialRun }: { initialRun: StopwatchRun }) {
             <Fill>
               <Button
                 variant="secondary"
+                icon="create-outline"
                 isCompact
                 label={t('timers.history.rename')}
                 onPress={() => openSheet(<RunNameSheet run={run} />)}
               />
             </Fill>
           </Row>
+          <Button
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={() => shareText(formatRunText(run))}
+          />
         </>
       }
     >
