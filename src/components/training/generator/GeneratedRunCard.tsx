@@ -15,6 +15,8 @@ import { Text } from '../../common/Text';
 import { formatSessionSummary } from '../formatSession';
 
 const MAX_BAR_HEIGHT = 56;
+/** The bars of a straight set are equal, so they only count its reps. */
+const STRAIGHT_BAR_HEIGHT = 12;
 /** Keeps the unit on the line of the last distance. */
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -41,6 +43,8 @@ function formatRecoveryRange(items: SessionItem[]): string {
 export function GeneratedRunCard({ pattern, session, recoveryType }: GeneratedRunCardProps) {
   const isShortScreen = useIsShortScreen();
   const maxDistanceM = Math.max(...pattern.distancesM);
+  const isStraight = pattern.shape === 'straight';
+  const maxHeight = isStraight ? STRAIGHT_BAR_HEIGHT : MAX_BAR_HEIGHT;
 
   return (
     <Card $tone="accent" $gap="md" accessible aria-live="polite">
@@ -48,7 +52,7 @@ export function GeneratedRunCard({ pattern, session, recoveryType }: GeneratedRu
         <Text variant="label" color="accentText">
           {t(`training.generator.shapes.${pattern.shape}`)}
         </Text>
-        <Text testID="generated-name" variant={pattern.shape === 'straight' ? 'display' : 'large'}>
+        <Text testID="generated-name" variant={isStraight ? 'hero' : 'large'}>
           {session.name.replaceAll(' ', NO_BREAK_SPACE)}
         </Text>
         <Text testID="generated-summary" weight="semiBold">
@@ -63,7 +67,7 @@ export function GeneratedRunCard({ pattern, session, recoveryType }: GeneratedRu
       {!isShortScreen && (
         <Row $gap="xs" $align="flex-end">
           {pattern.distancesM.map((distanceM, index) => (
-            <RepBar key={index} $height={(MAX_BAR_HEIGHT * distanceM) / maxDistanceM} />
+            <RepBar key={index} $height={(maxHeight * distanceM) / maxDistanceM} />
           ))}
         </Row>
       )}
