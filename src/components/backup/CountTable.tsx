@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { t } from '../../i18n';
 import { COLLECTION_NAMES } from '../../storage/collections';
 import type { RecordCounts } from '../../storage/countRecords';
-import { spacing } from '../../theme/tokens';
+import { MAX_FIXED_FONT_SCALE, spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { Divider, Row } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -40,9 +40,16 @@ export function CountTable({ columns }: { columns: CountColumn[] }) {
   return (
     <Container>
       <TableLine aria-hidden>
-        <NameCell variant="label">{t('backup.table.contents')}</NameCell>
+        <NameCell variant="label" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+          {t('backup.table.contents')}
+        </NameCell>
         {columns.map(({ label }) => (
-          <CountCell key={label} variant="label" align="right">
+          <CountCell
+            key={label}
+            variant="label"
+            align="right"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {label}
           </CountCell>
         ))}

@@ -9,7 +9,7 @@ import { AthleteFields } from '../../components/profile/AthleteFields';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
-import { spacing } from '../../theme/tokens';
+import { MAX_FIXED_FONT_SCALE, spacing } from '../../theme/tokens';
 
 const Introduction = styled(Stack)<{ $isCompact: boolean }>`
   padding-top: ${({ $isCompact }) => ($isCompact ? spacing.md : spacing.xxxl)}px;
@@ -24,7 +24,12 @@ export function OnboardingScreen() {
     <Screen
       footer={
         <>
-          <Text variant="caption" color="muted" align="center">
+          <Text
+            variant="caption"
+            color="muted"
+            align="center"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             <Icon name="lock-closed" size={12} color="muted" /> {t('profile.onboarding.privacy')}
           </Text>
           <Button

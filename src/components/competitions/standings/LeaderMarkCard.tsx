@@ -58,12 +58,12 @@ export function LeaderMarkCard({ competitionId, projection }: LeaderMarkCardProp
   const card = (
     <Container testID="leader-mark" $tone="accent" $gap="sm" accessible={!isEditable}>
       <Fill>
-        <Text weight="semiBold">
+        <Text weight="semiBold" maxFontSizeMultiplier={1.3}>
           {isEditable
             ? t(`competitions.passing.leaderMark.${discipline.kind}`, { name })
             : t('competitions.passing.enteredMark', { name })}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
           {joinDetails(
             t('competitions.passing.finalTotal', { finalTotal }),
             source === 'estimated' && t('competitions.passing.estimated'),

@@ -3,6 +3,7 @@ import { setBound, type NumberRange, type RunRanges } from '../../../domain/trai
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
+import { FontScaleLimit } from '../../common/FontScaleLimit';
 import { Row } from '../../common/Layout';
 import { ListRow } from '../../common/ListRow';
 import { Text } from '../../common/Text';
@@ -59,13 +60,15 @@ export function RangeRow({ name, ranges, onChange }: RangeRowProps) {
       title={title}
       subtitle={unit}
       trailing={
-        <Row $gap="xs">
-          {renderBound('min')}
-          <Text color="muted" aria-hidden>
-            –
-          </Text>
-          {renderBound('max')}
-        </Row>
+        <FontScaleLimit>
+          <Row $gap="xs">
+            {renderBound('min')}
+            <Text color="muted" aria-hidden>
+              –
+            </Text>
+            {renderBound('max')}
+          </Row>
+        </FontScaleLimit>
       }
     />
   );
