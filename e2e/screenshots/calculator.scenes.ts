@@ -44,6 +44,8 @@ test('targets', async ({ app }) => {
   await app.press('key-points');
   await app.pressKeys('9000⏎');
   await app.captureScreenshot('targets-points-invalid');
+  await app.press('sheet-close', 'target-total');
+  await app.captureScreenshot('targets-total');
   await app.press('sheet-close', 'fill-targets');
   await app.captureScreenshot('targets-fill');
   await app.press('sheet-close');
@@ -70,6 +72,24 @@ test('saved sets', async ({ app }) => {
   await app.getElement('set-name').fill('County Championships');
   await app.press('form-submit');
   await app.captureScreenshot('sets-overwrite');
+});
+
+test('editing a saved set', async ({ app }) => {
+  await app.launch('sample');
+  await app.press('home-resume', 'calculator-menu', 'menu-save');
+  await app.captureScreenshot('sets-save');
+  await app.press('form-submit');
+  await app.pressByName('Dismiss');
+  await app.press('calculator-menu', 'menu-save');
+  await app.captureScreenshot('sets-update');
+  await app.press('sheet-close', 'calculator-menu', 'menu-sets');
+  await app.pressByName('Actions for National Championships');
+  await app.press('set-rename');
+  await app.captureScreenshot('sets-rename');
+  await app.press('sheet-close');
+  await app.pressByName('Actions for National Championships');
+  await app.press('set-delete');
+  await app.captureScreenshot('sets-delete');
 });
 
 test('feet and inches with hand times', async ({ app, page }) => {

@@ -6,6 +6,10 @@ test('onboarding', async ({ app, page }) => {
   await app.captureScreenshot('home-onboarding');
   await app.press('onboarding-submit');
   await app.captureScreenshot('home-empty');
+  await app.press('home-tile-profile', 'main-event', 'category-masters');
+  await app.press('event-ultraweight-pentathlon-men', 'header-back');
+  await app.getElement('home-main-event').scrollIntoViewIfNeeded();
+  await app.captureScreenshot('home-long-event');
 });
 
 test('home with an event in progress', async ({ app }) => {
@@ -15,6 +19,10 @@ test('home with an event in progress', async ({ app }) => {
   await app.captureScreenshot('home-calculator-list');
   await app.press('header-back', 'home-tile-profile');
   await app.captureScreenshot('home-profile');
+  await app.press('date-of-birth');
+  await app.captureScreenshot('home-profile-date');
+  await app.press('sheet-close', 'default-edition');
+  await app.captureScreenshot('home-profile-edition');
 });
 
 test('a failed write', async ({ app, page }) => {

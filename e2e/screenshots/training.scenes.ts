@@ -100,7 +100,9 @@ test('invalid and long input', async ({ app }) => {
   await app.getElement('field-loadKg').fill('412.25');
   await app.press('form-submit');
   await app.captureScreenshot('training-long-editor');
-  await app.press('session-save', 'form-submit');
+  await app.press('header-back');
+  await app.captureScreenshot('training-editor-discard');
+  await app.press('confirm-cancel', 'session-save', 'form-submit');
   await app.pressByName('Dismiss');
   await app.pressByName(/^General preparation/);
   await app.captureScreenshot('training-long-entry');
@@ -120,6 +122,13 @@ test('the generator', async ({ app }) => {
   await app.press('repCount-max');
   await app.pressKeys('2⏎');
   await app.captureScreenshot('training-generator-none');
+  await app.press('repCount-min');
+  await app.pressKeys('10⏎');
+  await app.press('totalDistanceM-min');
+  await app.pressKeys('10000⏎');
+  await app.press('repDistanceM-min');
+  await app.pressKeys('1000⏎');
+  await app.captureScreenshot('training-generator-straight');
 });
 
 test('run analysis', async ({ app }) => {
@@ -142,6 +151,12 @@ test('run analysis', async ({ app }) => {
   await app.press('key-done');
   await app.getElement('split-3').scrollIntoViewIfNeeded();
   await app.captureScreenshot('training-analysis-splits');
+  await app.press('analysis-menu', 'splits-set-distance');
+  await app.captureScreenshot('training-analysis-distance');
+  await app.press('sheet-close', 'split-3');
+  await app.captureScreenshot('training-analysis-edit');
+  await app.press('split-delete');
+  await app.captureScreenshot('training-analysis-delete');
 });
 
 test('a run of 25 laps', async ({ app }) => {
