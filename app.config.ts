@@ -43,6 +43,8 @@ const config: ExpoConfig = {
     'expo-asset',
     'expo-font',
     'expo-localization',
+    // `NavigationBar.setStyle` requires this option.
+    ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },

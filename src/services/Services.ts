@@ -18,7 +18,7 @@ export type Services = {
   locale: Locale;
   sharing: Sharing;
   datePicker: DatePicker;
-  /** Applies the theme setting to system dialogs and sheets. */
+  /** Applies the theme setting to system dialogs, sheets and Android's navigation bar. */
   setNativeTheme: (theme: Profile['theme']) => void;
   createId: () => string;
   /** Returns a number in [0, 1). */

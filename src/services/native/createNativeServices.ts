@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { Appearance } from 'react-native';
 import { systemClock } from '../Clock';
 import type { Services } from '../Services';
 import { createNativeAudio } from './createNativeAudio';
+import { createNativeThemeSetter } from './createNativeThemeSetter';
 import { nativeDatePicker } from './nativeDatePicker';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeKeepAwake } from './nativeKeepAwake';
@@ -20,8 +20,7 @@ export function createNativeServices(): Services {
     locale: { getRegionCode: () => getLocales()[0].regionCode },
     sharing: nativeSharing,
     datePicker: nativeDatePicker,
-    setNativeTheme: (theme) =>
-      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    setNativeTheme: createNativeThemeSetter(),
     createId: randomUUID,
     getRandomNumber: Math.random,
   };
