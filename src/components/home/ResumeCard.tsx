@@ -3,11 +3,14 @@ import maxBy from 'lodash/maxBy';
 import { getEvent } from '../../data/events';
 import { scoreScorecard } from '../../data/scorecards';
 import { formatMark } from '../../domain/marks/formatMark';
+import { findRequiredImperialText } from '../../domain/marks/imperial';
+import type { UnitSystem } from '../../domain/profile';
 import { hasEntries } from '../../domain/scorecard/editScorecard';
 import { findRequirement } from '../../domain/scorecard/findRequirement';
 import type { ScorecardSummary } from '../../domain/scorecard/summarizeScorecard';
 import type { Draft } from '../../domain/scorecard/types';
 import { useCollectionSelector } from '../../hooks/useCollection';
+import { useProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
 import { joinDetails } from '../../i18n/formatText';
@@ -22,25 +25,30 @@ function findLatestDraft(drafts: Record<string, Draft>): Draft | undefined {
   return maxBy(Object.values(drafts).filter(hasEntries), 'updatedAt');
 }
 
-function describeNextStep(draft: Draft, summary: ScorecardSummary): string {
+function describeNextStep(draft: Draft, summary: ScorecardSummary, units: UnitSystem): string {
   const [nextRow] = summary.remainingRows;
   if (!nextRow) return t('home.review');
 
   const requirement = findRequirement(draft, summary, getEvent(draft.eventId).sex);
-  const { kind } = nextRow.parameters.discipline;
+  const nextText = t('home.next', { discipline: formatRowName(nextRow.parameters) });
+  if (requirement?.outcome.kind !== 'mark') return nextText;
+
+  const { discipline } = nextRow.parameters;
+  const { mark } = requirement.outcome;
   return joinDetails(
-    t('home.next', { discipline: formatRowName(nextRow.parameters) }),
-    requirement?.outcome.kind === 'mark' &&
-      t('home.required', {
-        mark: formatMark(requirement.outcome.mark, kind, requirement.isHandTimed),
-        targetTotal: requirement.targetTotal,
-      }),
+    nextText,
+    t('home.required', {
+      mark: formatMark(mark, discipline.kind, requirement.isHandTimed),
+      targetTotal: requirement.targetTotal,
+    }),
+    findRequiredImperialText(mark, discipline, units),
   );
 }
 
 /** Opens the most recently changed draft that has a mark, or the main event if there is none. */
 export function ResumeCard() {
   const navigation = useNavigation();
+  const units = useProfile((profile) => profile.units);
   const draft = useCollectionSelector('drafts', findLatestDraft);
   if (!draft) return <MainEventCard />;
 
@@ -81,7 +89,7 @@ export function ResumeCard() {
       </Stack>
       <ProgressBar rows={rows} blankColor="accentBorder" />
       <Text variant="caption" weight="semiBold">
-        {describeNextStep(draft, summary)}
+        {describeNextStep(draft, summary, units)}
       </Text>
     </TouchableCard>
   );

@@ -1,7 +1,9 @@
 import styled from 'styled-components/native';
 import type { LeaderProjection } from '../../../domain/competition/passingMarks';
 import { formatEntry } from '../../../domain/marks/formatMark';
+import { findImperialText } from '../../../domain/marks/imperial';
 import { isMeasured, type MeasuredEntry } from '../../../domain/marks/types';
+import { useProfile } from '../../../hooks/useProfile';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { t } from '../../../i18n';
 import { formatRowName } from '../../../i18n/formatEquipment';
@@ -27,6 +29,7 @@ const Container = styled(Card)`
 /** The leader's mark that the passing marks assume. It is editable until the result is entered. */
 export function LeaderMarkCard({ competitionId, projection }: LeaderMarkCardProps) {
   const openSheet = useOpenSheet();
+  const units = useProfile((profile) => profile.units);
   const updateCompetition = useUpdateCompetition(competitionId);
   const { leader, parameters, entry, source, isHandTimed, finalTotal } = projection;
   const { discipline } = parameters;
@@ -65,6 +68,7 @@ export function LeaderMarkCard({ competitionId, projection }: LeaderMarkCardProp
         </Text>
         <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
           {joinDetails(
+            isMeasured(entry) && findImperialText(entry, discipline, units),
             t('competitions.passing.finalTotal', { finalTotal }),
             source === 'estimated' && t('competitions.passing.estimated'),
           )}

@@ -5,6 +5,7 @@ import { getEvent } from '../../../data/events';
 import type { LeaderProjection } from '../../../domain/competition/passingMarks';
 import type { Standing } from '../../../domain/competition/standings';
 import type { Competition } from '../../../domain/competition/types';
+import { useProfile } from '../../../hooks/useProfile';
 import { t } from '../../../i18n';
 import { BLANK_TEXT, joinDetails } from '../../../i18n/formatText';
 import type { ColorName } from '../../../theme/colors';
@@ -59,13 +60,15 @@ export const StandingRow = memo(function StandingRow({
   isFinal,
   onSelect,
 }: StandingRowProps) {
+  const units = useProfile((profile) => profile.units);
   const gap =
     isFinal && standing.rank === 1 ? t('competitions.standings.winner') : formatGap(standing);
   const details = joinDetails(
     formatBib(standing.bib),
     formatAge(standing.age, competition.editionId),
     ...listStandingNotes(standing),
-    projection && describePassingMark(standing, projection, getEvent(competition.eventId).sex),
+    projection &&
+      describePassingMark(standing, projection, getEvent(competition.eventId).sex, units),
   );
 
   return (

@@ -5,7 +5,9 @@ import type { Standing } from '../../../domain/competition/standings';
 import type { Sex } from '../../../domain/events/types';
 import { getElement } from '../../../domain/lists';
 import { formatDelta, formatMark } from '../../../domain/marks/formatMark';
+import { findRequiredImperialText } from '../../../domain/marks/imperial';
 import { getMarkStatus } from '../../../domain/marks/types';
+import type { UnitSystem } from '../../../domain/profile';
 import { isBeyondWorldRecord } from '../../../domain/scoring/worldRecord';
 import { t } from '../../../i18n';
 import { formatRowName } from '../../../i18n/formatEquipment';
@@ -60,6 +62,7 @@ export function describePassingMark(
   standing: Standing,
   projection: LeaderProjection,
   sex: Sex,
+  units: UnitSystem,
 ): string | null {
   const required = findPassingMark(standing, projection);
   if (!required) return null;
@@ -70,6 +73,7 @@ export function describePassingMark(
   const mark = formatMark(required.mark, parameters.discipline.kind, isHandTimed);
   return joinDetails(
     t('competitions.passing.mark', { mark }),
+    findRequiredImperialText(required.mark, parameters.discipline, units),
     isBeyondWorldRecord(required.mark, parameters, sex, isHandTimed) && t('reverse.beyondRecord'),
   );
 }
