@@ -12,9 +12,6 @@ import { IconButton } from './IconButton';
 import { Fill, Row } from './Layout';
 import { Text } from './Text';
 
-const TIMEOUT_MS = 4000;
-const UNDO_TIMEOUT_MS = 8000;
-
 const Container = styled(Row)`
   margin: ${spacing.sm}px ${spacing.lg}px;
   padding: ${spacing.xs}px ${spacing.xs}px ${spacing.xs}px ${spacing.md}px;
@@ -28,14 +25,11 @@ export function ToastView() {
   const theme = useTheme();
   const toastStore = useStores().toast;
   const { hideToast } = toastStore;
-  const { toast } = useStore(toastStore);
+  const toast = useStore(toastStore, (state) => state.toast);
 
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(hideToast, toast.onUndo ? UNDO_TIMEOUT_MS : TIMEOUT_MS);
-    return () => clearTimeout(timeout);
-  }, [toast, hideToast]);
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
 
   if (!toast) return null;
 
