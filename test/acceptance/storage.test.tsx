@@ -105,7 +105,7 @@ test('asks for an update when a collection is from a newer app', async () => {
 test('names a damaged collection', async () => {
   await restartWithStoredSets('{');
 
-  expect(queryNotice()).toHaveTextContent(/Damaged, so opened empty: Saved sets/);
+  expect(queryNotice()).toHaveTextContent(/Saved sets could not be read and opened empty/);
 });
 
 test('does not repeat a dismissed damage notice after a restart', async () => {
