@@ -1,10 +1,18 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import type { CollectionName } from '../storage/collections';
 import type { Stores } from '../stores/createStores';
 import { useAppStateListener } from './useAppStateListener';
+import { useStores } from './useStores';
 
-/** Home's layout depends on these, and their size does not grow with use. */
-const LAUNCH_COLLECTION_NAMES: CollectionName[] = ['profile', 'drafts', 'stopwatch', 'intervalRun'];
+/** Home and the calculators depend on these, and their size does not grow with use. */
+const LAUNCH_COLLECTION_NAMES: CollectionName[] = [
+  'profile',
+  'drafts',
+  'recentEventIds',
+  'stopwatch',
+  'intervalRun',
+];
 
 /**
  * Loads the collections that the first screen needs, and returns true once they are loaded.
@@ -20,4 +28,8 @@ export function usePersistence({ loadCollections, synchronizeStorage }: Stores):
   useAppStateListener(() => void synchronizeStorage());
 
   return isLoaded;
+}
+
+export function useIsFirstLoadComplete(): boolean {
+  return useStore(useStores().firstLoad, (state) => state.isComplete);
 }

@@ -1,10 +1,14 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
-import type { StackedSheet } from '../stores/createSheetStore';
 import { useRequiredContext } from './useRequiredContext';
 import { useStores } from './useStores';
 
-export const SheetContext = createContext<StackedSheet | null>(null);
+export const SheetIdContext = createContext<number | null>(null);
+
+/** Returns the id of the sheet containing the calling component. */
+export function useSheetId(): number {
+  return useRequiredContext(SheetIdContext, 'SheetIdContext');
+}
 
 /**
  * Returns `openSheet(element)`, which renders a `Sheet` above the navigator. The props of `element`
@@ -16,7 +20,7 @@ export function useOpenSheet() {
 
 /** Returns a function that closes the sheet containing the calling component. */
 export function useCloseSheet() {
-  const { id } = useRequiredContext(SheetContext, 'SheetContext');
+  const id = useSheetId();
   const { closeSheet } = useStores().sheets;
   return () => closeSheet(id);
 }

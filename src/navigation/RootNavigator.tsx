@@ -35,19 +35,26 @@ const rootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     NewUser: { if: useNeedsOnboarding, screens: { Onboarding: OnboardingScreen } },
-    Launch: { if: useIsOnboarded, screens: { Home: HomeScreen } },
+    // These screens work with the collections that `usePersistence` loads at launch.
+    Launch: {
+      if: useIsOnboarded,
+      screens: {
+        Home: HomeScreen,
+        CalculatorList: CalculatorListScreen,
+        Calculator: CalculatorScreen,
+        Reverse: ReverseScreen,
+        ...referenceRoutes,
+      },
+    },
     Main: {
       if: useIsOnboarded,
       screenLayout: ({ children }) => <DataBoundary>{children}</DataBoundary>,
       screens: {
-        CalculatorList: CalculatorListScreen,
-        Calculator: CalculatorScreen,
-        Reverse: ReverseScreen,
         ...competitionRoutes,
         ...recordRoutes,
         ...trainingRoutes,
         ...timerRoutes,
-        ...referenceRoutes,
+
         ...profileRoutes,
       },
     },

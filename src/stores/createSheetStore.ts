@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 /** A closed sheet stays in the stack until its exit animation ends. */
-export type StackedSheet = { id: number; element: ReactElement; isOpen: boolean };
+type StackedSheet = { id: number; element: ReactElement; isOpen: boolean };
 
 export function createSheetStore() {
   const { setState, ...store } = createStore(() => ({ stack: [] as StackedSheet[] }));

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import Modal from 'react-native-modal';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { useRequiredContext } from '../../hooks/useRequiredContext';
-import { SheetContext, useCloseSheet, useTopSheetId } from '../../hooks/useSheet';
-import { useStores } from '../../hooks/useStores';
+import { useCloseSheet, useSheetId, useTopSheetId } from '../../hooks/useSheet';
 import { t } from '../../i18n';
 import { getColor } from '../../theme/colors';
 import { radii, spacing } from '../../theme/tokens';
@@ -15,28 +12,23 @@ import { Fill, Row } from '../common/Layout';
 import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 import { ToastView } from '../common/ToastView';
+import { SheetModal } from './SheetModal';
 
 export type SheetProps = FooterProps & {
   title: string;
   subtitle?: string;
-  /** Pass false for a full-height sheet whose content scrolls itself. */
+  /** Pass false if the content scrolls itself. */
   isScrollable?: boolean;
+  /** Defaults to true if the content scrolls itself. */
+  isFullHeight?: boolean;
   /** Replaces closing as the response to the close button, the backdrop and Android's back. */
   onDismiss?: () => void;
   children: ReactNode;
 };
 
-const ANIMATION_MS = 200;
-
 const styles = StyleSheet.create({
-  modal: { margin: 0 },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });
-
-const Backdrop = styled.Pressable`
-  flex: 1;
-  background-color: black;
-`;
 
 const Panel = styled.View<{ $topInset: number; $isFullHeight: boolean }>`
   flex-shrink: 1;
@@ -48,7 +40,12 @@ const Panel = styled.View<{ $topInset: number; $isFullHeight: boolean }>`
 `;
 
 const Header = styled(Row)`
-  padding: ${spacing.md}px ${spacing.sm}px ${spacing.sm}px ${spacing.lg}px;
+  padding: ${spacing.md}px ${spacing.sm}px ${spacing.md}px ${spacing.lg}px;
+`;
+
+const Body = styled.View`
+  flex-grow: 1;
+  flex-shrink: 1;
 `;
 
 const ToastAnchor = styled.View<{ $topInset: number }>`
@@ -58,49 +55,40 @@ const ToastAnchor = styled.View<{ $topInset: number }>`
   right: 0;
 `;
 
+function SheetToast({ topInset }: { topInset: number }) {
+  const isTopmost = useTopSheetId() === useSheetId();
+  if (!isTopmost) return null;
+  return (
+    <ToastAnchor $topInset={topInset}>
+      <ToastView />
+    </ToastAnchor>
+  );
+}
+
 /** A bottom sheet. Open the component that renders it with `useOpenSheet`. */
 export function Sheet({
   title,
   subtitle,
   isScrollable = true,
+  isFullHeight = !isScrollable,
   onDismiss,
   footer,
   keypad,
   children,
 }: SheetProps) {
-  const { id, isOpen } = useRequiredContext(SheetContext, 'SheetContext');
-  const { removeSheet } = useStores().sheets;
-  const isTopmost = useTopSheetId() === id;
   const closeSheet = useCloseSheet();
   const { top } = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
   const dismiss = onDismiss ?? closeSheet;
 
   return (
-    <Modal
-      isVisible={isOpen}
-      coverScreen={false}
-      useNativeDriver
-      useNativeDriverForBackdrop
-      animationInTiming={ANIMATION_MS}
-      animationOutTiming={ANIMATION_MS}
-      backdropTransitionInTiming={ANIMATION_MS}
-      backdropTransitionOutTiming={ANIMATION_MS}
-      backdropOpacity={0.6}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
-      customBackdrop={<Backdrop accessible={false} tabIndex={-1} onPress={dismiss} />}
-      onBackButtonPress={dismiss}
-      onModalHide={() => removeSheet(id)}
-      style={styles.modal}
-    >
+    <SheetModal onDismiss={dismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Panel
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={dismiss}
           $topInset={top}
-          $isFullHeight={!isScrollable}
+          $isFullHeight={isFullHeight}
         >
           <Header>
             <Fill>
@@ -121,15 +109,11 @@ export function Sheet({
               onPress={dismiss}
             />
           </Header>
-          {isScrollable ? <ScrollContent>{children}</ScrollContent> : <Fill>{children}</Fill>}
+          {isScrollable ? <ScrollContent>{children}</ScrollContent> : <Body>{children}</Body>}
           <Footer footer={footer} keypad={keypad} />
         </Panel>
-        {isTopmost && (
-          <ToastAnchor $topInset={top}>
-            <ToastView />
-          </ToastAnchor>
-        )}
+        <SheetToast topInset={top} />
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }

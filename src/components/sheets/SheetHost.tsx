@@ -1,7 +1,8 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { SheetContext, useTopSheetId } from '../../hooks/useSheet';
+import { useIsFirstLoadComplete } from '../../hooks/usePersistence';
+import { SheetIdContext, useTopSheetId } from '../../hooks/useSheet';
 import { useStores } from '../../hooks/useStores';
 import { Fill } from '../common/Layout';
 
@@ -17,6 +18,8 @@ const styles = StyleSheet.create({
 export function SheetHost({ children }: { children: ReactNode }) {
   const { stack } = useStore(useStores().sheets);
   const topSheetId = useTopSheetId();
+  // A sheet can read any collection, also above a screen that opens during the first load.
+  const isDataLoaded = useIsFirstLoadComplete();
 
   // Layout effect cleanup runs before a field of the next top layer takes `autoFocus`.
   useLayoutEffect(() => () => Keyboard.dismiss(), [topSheetId]);
@@ -33,7 +36,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
           aria-hidden={sheet.id !== topSheetId}
           style={[styles.layer, !sheet.isOpen && styles.closing]}
         >
-          <SheetContext value={sheet}>{sheet.element}</SheetContext>
+          <SheetIdContext value={sheet.id}>{isDataLoaded && sheet.element}</SheetIdContext>
         </View>
       ))}
     </Fill>
