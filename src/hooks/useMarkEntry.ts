@@ -6,7 +6,6 @@ import {
   commitInput,
   createEntryState,
   findFirstBlankIndex,
-  getRowInput,
   pressBackspace,
   pressEnter,
   selectRow,
@@ -64,13 +63,5 @@ export function useMarkEntry({ rows, initialIndex, onCommit }: MarkEntryOptions)
     commitInput: useLatestCallback(() =>
       applyTransition(commitInput(getState(), rows, getState().activeIndex)),
     ),
-  };
-}
-
-/** Subscribes the row at `index` to its part of the entry state. */
-export function useRowInput(entryStore: EntryStore, index: number) {
-  return {
-    isActive: useStore(entryStore, (state) => state.activeIndex === index),
-    input: useStore(entryStore, (state) => getRowInput(state, index)),
   };
 }

@@ -45,7 +45,7 @@ export function Button({
   return (
     <Container $background={background} $isCompact={isCompact} {...touchableProps}>
       {icon && <Icon name={icon} color={foreground} size={18} />}
-      <Label weight="bold" color={foreground} align="center">
+      <Label weight="bold" color={foreground} align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Label>
     </Container>

@@ -15,11 +15,9 @@ const TouchTarget = styled(Touchable)`
   padding: ${spacing.xs}px 0;
 `;
 
-const Pill = styled.View<{ $isSelected: boolean }>`
-  min-height: 36px;
-  align-items: center;
-  justify-content: center;
-  padding: 0 11px;
+const Pill = styled(Text)<{ $isSelected: boolean }>`
+  overflow: hidden;
+  padding: 9px 11px;
   border-radius: ${radii.pill}px;
   background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'accent' : 'raised']};
 `;
@@ -31,16 +29,16 @@ export function Chip({ label, isSelected, role = 'radio', ...touchableProps }: C
       aria-checked={role === 'button' ? undefined : isSelected}
       {...touchableProps}
     >
-      <Pill $isSelected={isSelected}>
-        <Text
-          variant="caption"
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-          weight="semiBold"
-          color={isSelected ? 'onAccent' : 'muted'}
-          numberOfLines={1}
-        >
-          {label}
-        </Text>
+      <Pill
+        $isSelected={isSelected}
+        align="center"
+        variant="caption"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        weight="semiBold"
+        color={isSelected ? 'onAccent' : 'muted'}
+        numberOfLines={1}
+      >
+        {label}
       </Pill>
     </TouchTarget>
   );

@@ -1,8 +1,8 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { getColor } from '../../theme/colors';
 import { radii, spacing } from '../../theme/tokens';
-import { Divider, Stack } from './Layout';
+import { Divider } from './Layout';
 
 const TOP_EDGE = `
   border-top-width: 1px;
@@ -16,38 +16,36 @@ const BOTTOM_EDGE = `
   border-bottom-right-radius: ${radii.lg}px;
 `;
 
-const Segment = styled.View<{ $isFirst: boolean; $isLast: boolean }>`
+const Container = styled.View<{ $hasTopEdge: boolean; $hasBottomEdge: boolean }>`
   padding: 0 ${spacing.lg}px;
   background-color: ${getColor('card')};
   border-color: ${getColor('border')};
   border-left-width: 1px;
   border-right-width: 1px;
-  ${({ $isFirst }) => $isFirst && TOP_EDGE}
-  ${({ $isLast }) => $isLast && BOTTOM_EDGE}
+  ${({ $hasTopEdge }) => $hasTopEdge && TOP_EDGE}
+  ${({ $hasBottomEdge }) => $hasBottomEdge && BOTTOM_EDGE}
 `;
 
-type ListCardItemProps = { index: number; itemCount: number; children: ReactNode };
-
-/** Draws one row's part of a bordered card, so that a virtualized list can form one. */
-export function ListCardItem({ index, itemCount, children }: ListCardItemProps) {
-  return (
-    <Segment $isFirst={index === 0} $isLast={index === itemCount - 1}>
-      {index > 0 && <Divider />}
-      {children}
-    </Segment>
-  );
-}
+type ListCardProps = {
+  /** False where the card continues in an adjacent `ListCard`. */
+  hasTopEdge?: boolean;
+  hasBottomEdge?: boolean;
+  children: ReactNode;
+};
 
 /** A card of rows with dividers, for short lists. Long lists use `VirtualList`. */
-export function ListCard({ children }: { children: ReactNode }) {
+export function ListCard({ hasTopEdge = true, hasBottomEdge = true, children }: ListCardProps) {
   const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
+
   return (
-    <Stack>
+    <Container $hasTopEdge={hasTopEdge} $hasBottomEdge={hasBottomEdge}>
       {rows.map((row, index) => (
-        <ListCardItem key={row.key} index={index} itemCount={rows.length}>
+        <Fragment key={row.key}>
+          {(index > 0 || !hasTopEdge) && <Divider />}
           {row}
-        </ListCardItem>
+        </Fragment>
       ))}
-    </Stack>
+    </Container>
   );
 }

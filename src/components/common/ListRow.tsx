@@ -47,7 +47,7 @@ export function ListRow({
     <>
       {leading}
       <Fill>
-        <Text weight="bold" color={titleColor} numberOfLines={2}>
+        <Text weight="bold" color={titleColor} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

@@ -1,17 +1,25 @@
 import { memo, type ReactElement } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import type { Identified } from '../../domain/lists';
 import { spacing } from '../../theme/tokens';
-import { ListCardItem } from './ListCard';
+import { ListCard } from './ListCard';
+import {
+  countLeadingChunks,
+  splitIntoChunks,
+  type ListChunk,
+  type ListSection,
+} from './listChunks';
 import { Text } from './Text';
+import { WindowedList } from './WindowedList';
 
-export type ListSection<T> = { key: string; title?: string; data: readonly T[] };
+const INITIAL_ROW_COUNT = 10;
 
 type VirtualListProps<T> = {
   /** Each non-empty section is drawn as one card. */
   sections: ListSection<T>[];
-  renderRow: (item: T, section: ListSection<T>) => ReactElement;
+  /** If its identity is stable, a change of `sections` renders only the new rows. */
+  renderRow: (item: T, sectionKey: string) => ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
@@ -32,24 +40,46 @@ const SectionGap = styled.View`
   height: ${spacing.lg}px;
 `;
 
-type CellProps<T> = Pick<VirtualListProps<T>, 'renderRow'> & {
-  item: T;
-  index: number;
-  section: ListSection<T>;
-};
+type RowViewProps<T> = Pick<VirtualListProps<T>, 'renderRow'> & { item: T; sectionKey: string };
 
-function Cell<T>({ item, index, section, renderRow }: CellProps<T>) {
+function RowView<T>({ item, sectionKey, renderRow }: RowViewProps<T>) {
+  return renderRow(item, sectionKey);
+}
+
+const MemoizedRowView = memo(RowView) as typeof RowView;
+
+type ChunkViewProps<T> = Pick<VirtualListProps<T>, 'renderRow'> & { chunk: ListChunk<T> };
+
+function ChunkView<T extends Identified>({ chunk, renderRow }: ChunkViewProps<T>) {
+  const { section, items, isFirst, isLast } = chunk;
   return (
-    <ListCardItem index={index} itemCount={section.data.length}>
-      {renderRow(item, section)}
-    </ListCardItem>
+    <>
+      {isFirst && section.title ? (
+        <SectionTitle variant="label" role="heading">
+          {section.title}
+        </SectionTitle>
+      ) : null}
+      <ListCard hasTopEdge={isFirst} hasBottomEdge={isLast}>
+        {items.map((item) => (
+          <MemoizedRowView
+            key={item.id}
+            item={item}
+            sectionKey={section.key}
+            renderRow={renderRow}
+          />
+        ))}
+      </ListCard>
+      {isLast && <SectionGap />}
+    </>
   );
 }
 
-// SectionList calls `renderItem` for every mounted row whenever it adds a batch.
-const MemoizedCell = memo(Cell) as typeof Cell;
+const MemoizedChunkView = memo(ChunkView) as typeof ChunkView;
 
-/** The scrolling content of a `Screen` or `Sheet` whose `isScrollable` is false. */
+/**
+ * The scrolling content of a `Screen` or `Sheet` whose `isScrollable` is false. `FlatList` wraps and
+ * measures each of its items, so an item is a chunk of rows.
+ */
 export function VirtualList<T extends Identified>({
   sections,
   renderRow,
@@ -58,31 +88,20 @@ export function VirtualList<T extends Identified>({
   emptyState,
   testID,
 }: VirtualListProps<T>) {
+  const chunks = splitIntoChunks(sections);
   return (
-    <SectionList<T, ListSection<T>>
+    <WindowedList
       testID={testID}
-      sections={sections.filter((section) => section.data.length > 0)}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index, section }) => (
-        <MemoizedCell item={item} index={index} section={section} renderRow={renderRow} />
-      )}
-      renderSectionHeader={({ section }) =>
-        section.title ? (
-          <SectionTitle variant="label" role="heading">
-            {section.title}
-          </SectionTitle>
-        ) : null
-      }
-      renderSectionFooter={() => <SectionGap />}
+      data={chunks}
+      renderItem={({ item }) => <MemoizedChunkView chunk={item} renderRow={renderRow} />}
+      initialNumToRender={Math.max(1, countLeadingChunks(chunks, INITIAL_ROW_COUNT))}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
-      stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
-      windowSize={3}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { listCategoryEvents } from '../../data/eventCategories';
 import { getEvent } from '../../data/events';
 import type { CombinedEvent, EventCategory } from '../../domain/events/types';
@@ -38,16 +38,15 @@ export const CategoryEventList = memo(function CategoryEventList({
     })),
   ];
 
-  return (
-    <VirtualList
-      sections={sections}
-      renderRow={(event, section) =>
-        section.key === 'recent' ? (
-          <RecentEventRow event={event} onSelect={onSelect} />
-        ) : (
-          <EventRow event={event} onSelect={onSelect} />
-        )
-      }
-    />
+  const renderRow = useCallback(
+    (event: CombinedEvent, sectionKey: string) =>
+      sectionKey === 'recent' ? (
+        <RecentEventRow event={event} onSelect={onSelect} />
+      ) : (
+        <EventRow event={event} onSelect={onSelect} />
+      ),
+    [onSelect],
   );
+
+  return <VirtualList sections={sections} renderRow={renderRow} />;
 });

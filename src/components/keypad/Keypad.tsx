@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import styled from 'styled-components/native';
+import useLatestCallback from 'use-latest-callback';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { t } from '../../i18n';
 import { getColor } from '../../theme/colors';
@@ -69,6 +70,9 @@ export function Keypad({
   onHide,
 }: KeypadProps) {
   const isShortScreen = useIsShortScreen();
+  const handleCharacter = useLatestCallback(onCharacter);
+  const handleBackspace = useLatestCallback(onBackspace);
+  const handleEnter = useLatestCallback(onEnter);
 
   return (
     <Container>
@@ -84,14 +88,14 @@ export function Keypad({
       )}
       <Columns $keyHeight={isShortScreen ? 46 : 54}>
         <Fill>
-          <DigitKeys digits="147" onCharacter={onCharacter} />
+          <DigitKeys digits="147" onCharacter={handleCharacter} />
           {leftKey && <Key {...leftKey} />}
         </Fill>
         <Fill>
-          <DigitKeys digits="2580" onCharacter={onCharacter} />
+          <DigitKeys digits="2580" onCharacter={handleCharacter} />
         </Fill>
         <Fill>
-          <DigitKeys digits="369" onCharacter={onCharacter} />
+          <DigitKeys digits="369" onCharacter={handleCharacter} />
           {rightKey && <Key {...rightKey} />}
         </Fill>
         <Fill $justify="space-between">
@@ -100,7 +104,7 @@ export function Keypad({
             variant="function"
             icon="backspace-outline"
             label={t('marks.keypad.backspace')}
-            onPress={onBackspace}
+            onPress={handleBackspace}
           />
           {sideKey && <Key {...sideKey} />}
           <Key
@@ -108,7 +112,7 @@ export function Keypad({
             variant="enter"
             icon="return-down-back"
             text={enterText ?? t('marks.keypad.enter')}
-            onPress={onEnter}
+            onPress={handleEnter}
           />
         </Fill>
       </Columns>

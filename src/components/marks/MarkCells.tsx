@@ -3,7 +3,8 @@ import { previewEntry } from '../../domain/marks/entryState';
 import { formatEntry } from '../../domain/marks/formatMark';
 import type { MarkEntry } from '../../domain/marks/types';
 import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
-import { useRowInput, type EntryStore } from '../../hooks/useMarkEntry';
+import { useRowInput } from '../../hooks/useEntryRow';
+import type { EntryStore } from '../../hooks/useMarkEntry';
 import { BLANK_TEXT } from '../../i18n/formatText';
 import { Text } from '../common/Text';
 import { MarkInputText } from './MarkInputText';
@@ -35,8 +36,9 @@ export function MarkCells({
   isHandTimed,
   entryStore,
   index,
-}: MarkCellsProps) {
-  const { isActive, input } = useRowInput(entryStore, index);
+  isActive,
+}: MarkCellsProps & { isActive: boolean }) {
+  const input = useRowInput(entryStore, index);
   const { discipline } = parameters;
   const preview = input && previewEntry(input, discipline);
   const previewPoints = preview && scoreMark(preview.mark, parameters, isHandTimed);

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
-import { useStore } from 'zustand';
-import { getRowInput } from '../../domain/marks/entryState';
 import { isMeasured } from '../../domain/marks/types';
+import { useRowStatus } from '../../hooks/useEntryRow';
 import { t } from '../../i18n';
 import { formatRangeWarning } from '../../i18n/formatRangeWarning';
 import { joinDetails } from '../../i18n/formatText';
@@ -61,10 +60,10 @@ export function MarkRow({
   ...cellProps
 }: MarkRowProps) {
   const { id, parameters, entry, entryStore, index } = cellProps;
-  const isActive = useStore(entryStore, (state) => state.activeIndex === index);
-  const error = useStore(entryStore, (state) => getRowInput(state, index)?.error ?? null);
-  const isReplacingEntry = useStore(entryStore, (state) =>
-    Boolean(entry && getRowInput(state, index)),
+  const { isActive, error, isReplacingEntry } = useRowStatus(
+    entryStore,
+    index,
+    entry !== undefined,
   );
   const rowRef = useActiveRowRef(isActive);
   const activeBorder = error ? 'negative' : 'accent';
@@ -103,7 +102,7 @@ export function MarkRow({
             </Text>
           ) : null}
         </Fill>
-        <MarkCells {...cellProps} />
+        <MarkCells {...cellProps} isActive={isActive} />
         {trailing}
       </Content>
     </Container>

@@ -5,7 +5,8 @@ import { previewEntry } from '../../domain/marks/entryState';
 import { formatMark } from '../../domain/marks/formatMark';
 import { isMeasured, type MeasuredEntry } from '../../domain/marks/types';
 import { scoreMark, type ScoringParameters } from '../../domain/scoring/scoreMark';
-import { useMarkEntry, useRowInput } from '../../hooks/useMarkEntry';
+import { useRowInput } from '../../hooks/useEntryRow';
+import { useMarkEntry } from '../../hooks/useMarkEntry';
 import { useCloseSheet, useOpenSheet } from '../../hooks/useSheet';
 import { t } from '../../i18n';
 import { formatRangeWarning } from '../../i18n/formatRangeWarning';
@@ -48,7 +49,8 @@ export function MarkSheet({
     initialIndex: 0,
     onCommit: (_index, committed) => setEntry(isMeasured(committed) ? committed : undefined),
   });
-  const { input, isActive } = useRowInput(markEntry.entryStore, 0);
+  const isActive = markEntry.activeIndex === 0;
+  const input = useRowInput(markEntry.entryStore, 0);
   const preview = input ? previewEntry(input, discipline) : entry;
 
   /** Complete input deactivates the only row, so the next character starts a new mark. */

@@ -5,8 +5,9 @@ import { t } from '../../i18n';
 import { EmptyState } from '../common/EmptyState';
 import { FontScaleLimit } from '../common/FontScaleLimit';
 import { Fill, Inset } from '../common/Layout';
+import type { ListSection } from '../common/listChunks';
 import { Screen } from '../common/Screen';
-import { VirtualList, type ListSection } from '../common/VirtualList';
+import { VirtualList } from '../common/VirtualList';
 
 export const RECORD_TAB_ICONS = {
   bests: 'medal',
@@ -26,7 +27,7 @@ type RecordListScreenProps<T> = {
   /** The sheet that the add buttons open. */
   addSheet: ReactElement;
   sections: ListSection<T>[];
-  renderRow: (record: T, section: ListSection<T>) => ReactElement;
+  renderRow: (record: T, sectionKey: string) => ReactElement;
   /** Fixed above the list. */
   filters?: ReactNode;
   /** The list returns to its start when this changes. */

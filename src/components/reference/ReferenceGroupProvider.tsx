@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { createContext, useState, type ReactNode } from 'react';
+import { createContext, useMemo, useState, type ReactNode } from 'react';
 import { getReferenceAge, type ReferenceGroup } from '../../domain/reference/referenceGroup';
 import { useProfile } from '../../hooks/useProfile';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
@@ -22,11 +22,9 @@ export function ReferenceGroupProvider({ children }: { children: ReactNode }) {
   const [group, setGroup] = useState({ sex, age });
 
   const isOwnGroup = dateOfBirth !== null && isEqual(group, { sex, age });
-  return (
-    <ReferenceGroupContext value={{ group, isOwnGroup, setGroup }}>
-      {children}
-    </ReferenceGroupContext>
-  );
+  const selection = useMemo(() => ({ group, isOwnGroup, setGroup }), [group, isOwnGroup, setGroup]);
+
+  return <ReferenceGroupContext value={selection}>{children}</ReferenceGroupContext>;
 }
 
 export function useReferenceGroup(): GroupSelection {

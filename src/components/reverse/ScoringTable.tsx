@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 import { formatDelta, formatMark } from '../../domain/marks/formatMark';
 import { findRequiredImperialText } from '../../domain/marks/imperial';
@@ -12,6 +11,7 @@ import { formatRowName } from '../../i18n/formatEquipment';
 import { Inset } from '../common/Layout';
 import { ListCard } from '../common/ListCard';
 import { TABLE_ROW_HEIGHT, TableHeader, TableRow } from '../common/TableRow';
+import { WindowedList } from '../common/WindowedList';
 import { Sheet } from '../sheets/Sheet';
 
 const PREVIEW_RADIUS = 2;
@@ -70,8 +70,8 @@ export function ScoringTablePreview(props: ScoringTableProps) {
   return (
     <ListCard>
       <ScoringHeader {...props} />
-      {rows.map((row) => (
-        <ScoringRow key={row.mark} {...props} {...row} />
+      {rows.map((row, index) => (
+        <ScoringRow key={index} {...props} {...row} />
       ))}
     </ListCard>
   );
@@ -99,7 +99,7 @@ export function ScoringTableSheet(props: ScoringTableProps) {
       <Inset>
         <ScoringHeader {...props} />
       </Inset>
-      <FlatList
+      <WindowedList
         data={rows}
         keyExtractor={({ mark }) => String(mark)}
         renderItem={({ item, index }) => (
@@ -114,7 +114,6 @@ export function ScoringTableSheet(props: ScoringTableProps) {
         })}
         initialScrollIndex={Math.max(0, resultIndex - LEADING_ROW_COUNT)}
         initialNumToRender={16}
-        windowSize={2}
       />
     </Sheet>
   );

@@ -81,11 +81,11 @@ export function BestsScreen() {
         { key: 'current', data: current },
         { key: 'superseded', title: t('records.bests.superseded'), data: superseded },
       ]}
-      renderRow={(record, { key }) => (
+      renderRow={(record, sectionKey) => (
         <EditablePerformanceRow
           record={record}
           subtitle={formatOccasion(record)}
-          valueColor={key === 'superseded' ? 'muted' : 'text'}
+          valueColor={sectionKey === 'superseded' ? 'muted' : 'text'}
         />
       )}
       emptyState={

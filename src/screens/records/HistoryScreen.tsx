@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { ListSection } from '../../components/common/VirtualList';
+import type { ListSection } from '../../components/common/listChunks';
 import { HistoryFilters } from '../../components/records/history/HistoryFilters';
 import { ResultFormSheet } from '../../components/records/history/ResultFormSheet';
 import { EditablePerformanceRow } from '../../components/records/performances/EditablePerformanceRow';

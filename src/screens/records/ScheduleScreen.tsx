@@ -18,8 +18,12 @@ export function ScheduleScreen() {
         { key: 'upcoming', title: t('records.schedule.upcoming'), data: upcoming },
         { key: 'past', title: t('records.schedule.past'), data: past },
       ]}
-      renderRow={(competition, { key }) => (
-        <ScheduleRow competition={competition} today={today} isUpcoming={key === 'upcoming'} />
+      renderRow={(competition, sectionKey) => (
+        <ScheduleRow
+          competition={competition}
+          today={today}
+          isUpcoming={sectionKey === 'upcoming'}
+        />
       )}
     />
   );

@@ -1,6 +1,7 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Fill, Inset } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
+import { WindowedList } from '../../components/common/WindowedList';
 import { EventOrderSection } from '../../components/reference/EventOrderSection';
 import { useReferenceGroup } from '../../components/reference/ReferenceGroupProvider';
 import { SexControl } from '../../components/reference/SexControl';
@@ -25,12 +26,11 @@ export function EventOrderScreen() {
         <Inset>
           <SexControl />
         </Inset>
-        <FlatList
+        <WindowedList
           key={sex}
           data={listMainEvents(sex)}
           renderItem={renderEvent}
           initialNumToRender={3}
-          windowSize={2}
           contentContainerStyle={styles.content}
         />
       </Fill>

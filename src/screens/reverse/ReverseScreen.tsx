@@ -1,16 +1,14 @@
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Chip } from '../../components/common/Chip';
-import { ChipGroup } from '../../components/common/ChipGroup';
 import { ChipRow } from '../../components/common/ChipRow';
-import { Stack } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
-import { EventPickerSheet } from '../../components/events/EventPickerSheet';
-import { PickerButton } from '../../components/forms/PickerField';
 import { AgeGradingChip } from '../../components/grading/AgeGradingChip';
 import { useEnableAgeGrading } from '../../components/grading/useEnableAgeGrading';
 import { Keypad } from '../../components/keypad/Keypad';
 import { createClearKey } from '../../components/keypad/keys';
 import { useDigitInput } from '../../components/keypad/useDigitInput';
+import { DisciplinePicker } from '../../components/reverse/DisciplinePicker';
 import { ReverseResult } from '../../components/reverse/ReverseResult';
 import { getEvent } from '../../data/events';
 import { resolveScoringParameters } from '../../data/resolveScoringParameters';
@@ -19,16 +17,12 @@ import type { CombinedEvent } from '../../domain/events/types';
 import { getElement } from '../../domain/lists';
 import { getMainEventId } from '../../domain/profile';
 import { useCollection } from '../../hooks/useCollection';
-import { useOpenSheet } from '../../hooks/useSheet';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
-import { formatRowName } from '../../i18n/formatEquipment';
-import { formatEventTitle } from '../../i18n/formatText';
 
 const MAX_POINTS_LENGTH = 4;
 
 export function ReverseScreen() {
-  const openSheet = useOpenSheet();
   const profile = useCollection('profile');
   const today = useToday();
   const [event, setEvent] = useState(() => getEvent(getMainEventId(profile)));
@@ -39,20 +33,19 @@ export function ReverseScreen() {
   const pointsInput = useDigitInput('', MAX_POINTS_LENGTH);
   const enableAgeGrading = useEnableAgeGrading(setAgeGrading);
 
-  const rowParameters = resolveScoringParameters(event, ageGrading);
-  const parameters = getElement(rowParameters, rowIndex);
+  const parameters = getElement(resolveScoringParameters(event, ageGrading), rowIndex);
 
-  function selectRow(index: number) {
+  const selectRow = useLatestCallback((index: number) => {
     setRowIndex(index);
     pointsInput.selectText();
-  }
+  });
 
-  function selectEvent(nextEvent: CombinedEvent) {
+  const selectEvent = useLatestCallback((nextEvent: CombinedEvent) => {
     setEvent(nextEvent);
     selectRow(0);
     setAgeGrading(null);
     if (nextEvent.category === 'masters') enableAgeGrading(nextEvent, today);
-  }
+  });
 
   function editPoints() {
     pointsInput.selectText();
@@ -86,25 +79,13 @@ export function ReverseScreen() {
 
   return (
     <Screen title={t('reverse.title')} keypad={isEditing && keypad}>
-      <Stack $gap="xs">
-        <PickerButton
-          testID="reverse-event"
-          label={t('reverse.event')}
-          valueText={formatEventTitle(event)}
-          onPress={() => openSheet(<EventPickerSheet onSelect={selectEvent} />)}
-        />
-        <ChipGroup
-          key={event.id}
-          label={t('calculator.columns.discipline')}
-          options={rowParameters.map((row, value) => ({
-            value,
-            label: formatRowName(row),
-            testID: `discipline-${row.discipline.id}`,
-          }))}
-          value={rowIndex}
-          onChange={selectRow}
-        />
-      </Stack>
+      <DisciplinePicker
+        event={event}
+        ageGrading={ageGrading}
+        rowIndex={rowIndex}
+        onEventChange={selectEvent}
+        onRowChange={selectRow}
+      />
       <ReverseResult
         event={event}
         parameters={parameters}

@@ -19,7 +19,7 @@ export function CopySourceSheet({ sources, target }: CopySourceSheetProps) {
   }
 
   return (
-    <Sheet title={t('competitions.copy.title')} isScrollable={false}>
+    <Sheet title={t('competitions.copy.title')} isScrollable={false} isFullHeight={false}>
       <VirtualList
         sections={[{ key: 'sources', data: sortCompetitions(sources) }]}
         renderRow={(source) => <CompetitionRow competition={source} onSelect={selectSource} />}

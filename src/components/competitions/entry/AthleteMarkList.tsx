@@ -1,10 +1,11 @@
 import { memo, useCallback } from 'react';
-import { FlatList, View, type ListRenderItemInfo } from 'react-native';
+import { View, type ListRenderItemInfo } from 'react-native';
 import styled from 'styled-components/native';
 import type { Athlete } from '../../../domain/competition/types';
 import { t } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { Text } from '../../common/Text';
+import { WindowedList } from '../../common/WindowedList';
 import { AthleteMarkRow, type SharedRowProps } from './AthleteMarkRow';
 import { useScrollToActiveItem } from './useScrollToActiveItem';
 
@@ -57,12 +58,11 @@ export const AthleteMarkList = memo(function AthleteMarkList({
   );
 
   return (
-    <FlatList
+    <WindowedList
       {...listProps}
       data={starters}
       renderItem={renderItem}
       initialNumToRender={8}
-      windowSize={3}
       ListFooterComponent={
         withdrawnCount > 0 ? (
           <FooterText variant="caption" color="muted" align="center">

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { sortByDiscipline } from '../../../data/records/defaults';
 import type { Setup, TechniqueCue } from '../../../domain/records/types';
 import { useCollection } from '../../../hooks/useCollection';
-import type { ListSection } from '../../common/VirtualList';
+import type { ListSection } from '../../common/listChunks';
 import { useFormatSubject } from '../performances/useFormatSubject';
 
 /** Groups `notes` by discipline, in the main event's order. */

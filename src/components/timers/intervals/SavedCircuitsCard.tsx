@@ -27,6 +27,7 @@ function SavedCircuitsSheet({ sessions, onSelect }: SavedCircuitsSheetProps) {
       title={t('timers.circuit.saved.title')}
       subtitle={t('timers.circuit.saved.hint')}
       isScrollable={false}
+      isFullHeight={false}
     >
       <VirtualList
         sections={[{ key: 'circuits', data: sortBy(sessions, ({ name }) => name.toLowerCase()) }]}

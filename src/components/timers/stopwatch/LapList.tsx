@@ -1,10 +1,12 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { formatStopwatchTime, listLaps, type Lap } from '../../../domain/timers/stopwatch';
 import { t } from '../../../i18n';
 import { getColor } from '../../../theme/colors';
 import { Fill, Row } from '../../common/Layout';
 import { Text } from '../../common/Text';
+import { WindowedList } from '../../common/WindowedList';
 
 const EXTREME_COLORS = { fastest: 'positive', slowest: 'negative' } as const;
 
@@ -39,7 +41,7 @@ export function LapHeader() {
   );
 }
 
-export function LapRow({ lap: { lapNumber, lapMs, totalMs, extreme } }: { lap: Lap }) {
+export const LapRow = memo(function LapRow({ lapNumber, lapMs, totalMs, extreme }: Lap) {
   const color = extreme ? EXTREME_COLORS[extreme] : 'text';
   return (
     <BorderedLine testID={`lap-${lapNumber}`} $gap="sm" accessible>
@@ -59,17 +61,16 @@ export function LapRow({ lap: { lapNumber, lapMs, totalMs, extreme } }: { lap: L
       </TotalCell>
     </BorderedLine>
   );
-}
+});
 
 /** Fills its parent with `lapsMs`, latest first. */
 export function LapList({ lapsMs }: { lapsMs: number[] }) {
   return (
-    <FlatList
+    <WindowedList
       data={listLaps(lapsMs).reverse()}
       keyExtractor={(lap) => String(lap.lapNumber)}
-      renderItem={({ item }) => <LapRow lap={item} />}
+      renderItem={({ item }) => <LapRow {...item} />}
       style={styles.list}
-      windowSize={3}
     />
   );
 }

@@ -1,51 +1,17 @@
-import mean from 'lodash/mean';
-import round from 'lodash/round';
-import { SectionList, StyleSheet } from 'react-native';
 import { removeRecord } from '../../../domain/lists';
-import { formatStopwatchTime, listLaps, restoreRun } from '../../../domain/timers/stopwatch';
-import type { LaneLaps, StopwatchRun } from '../../../domain/timers/types';
+import { restoreRun } from '../../../domain/timers/stopwatch';
+import type { StopwatchRun } from '../../../domain/timers/types';
 import { useCollection, useCollectionStore } from '../../../hooks/useCollection';
 import { useShare } from '../../../hooks/useShare';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
 import { useShowToast } from '../../../hooks/useShowToast';
 import { t } from '../../../i18n';
-import { spacing } from '../../../theme/tokens';
 import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
 import { Fill, Row } from '../../common/Layout';
-import { StatRow } from '../../common/StatRow';
 import { Sheet } from '../../sheets/Sheet';
-import { formatLaneTotal, formatRunStart, formatRunText, formatRunTitle } from './describeRun';
-import { LapHeader, LapRow } from './LapList';
+import { formatRunStart, formatRunText, formatRunTitle } from './describeRun';
+import { RunLapList } from './RunLapList';
 import { RunNameSheet } from './RunNameSheet';
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg },
-  summary: { marginTop: spacing.sm },
-});
-
-function LaneSummary({ lane, isDual }: { lane: LaneLaps; isDual: boolean }) {
-  const { laneNumber, lapsMs } = lane;
-  const totalLabel = isDual
-    ? t('timers.stopwatch.lane', { laneNumber })
-    : t('timers.stopwatch.total');
-  return (
-    <>
-      <Card $tone="accent" style={styles.summary}>
-        <StatRow
-          stats={[
-            { label: totalLabel, value: formatLaneTotal(lane) },
-            {
-              label: t('timers.history.meanLap'),
-              value: formatStopwatchTime(round(mean(lapsMs), -1)),
-            },
-          ]}
-        />
-      </Card>
-      <LapHeader />
-    </>
-  );
-}
 
 /** The laps of one history entry. `initialRun` is displayed while the sheet closes after Delete. */
 export function RunSheet({ initialRun }: { initialRun: StopwatchRun }) {
@@ -72,6 +38,7 @@ export function RunSheet({ initialRun }: { initialRun: StopwatchRun }) {
       title={formatRunTitle(run)}
       subtitle={formatRunStart(run)}
       isScrollable={false}
+      isFullHeight={false}
       footer={
         <>
           <Row $gap="sm">
@@ -102,16 +69,7 @@ export function RunSheet({ initialRun }: { initialRun: StopwatchRun }) {
         </>
       }
     >
-      <SectionList
-        sections={run.lanes.map((lane) => ({ lane, data: listLaps(lane.lapsMs) }))}
-        renderSectionHeader={({ section }) => (
-          <LaneSummary lane={section.lane} isDual={run.lanes.length > 1} />
-        )}
-        renderItem={({ item }) => <LapRow lap={item} />}
-        contentContainerStyle={styles.content}
-        stickySectionHeadersEnabled={false}
-        windowSize={3}
-      />
+      <RunLapList lanes={run.lanes} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { useEffect, useRef } from 'react';
-import { FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { formatTime } from '../../../domain/marks/formatMark';
 import { analyzeRun } from '../../../domain/training/analyzeRun';
@@ -8,6 +8,7 @@ import { MAX_SPLIT_COUNT } from '../../../domain/training/limits';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/useSheet';
 import { t } from '../../../i18n';
 import { Notice } from '../../common/Notice';
+import { WindowedList } from '../../common/WindowedList';
 import { ConfirmSheet } from '../../sheets/ConfirmSheet';
 import { Sheet } from '../../sheets/Sheet';
 import { describeFade } from './describeAnalysis';
@@ -83,13 +84,12 @@ export function SplitEntrySheet({ initialIndex }: { initialIndex: number }) {
         />
       }
     >
-      <FlatList
+      <WindowedList
         ref={listRef}
         data={range(Math.min(splits.length + 1, MAX_SPLIT_COUNT))}
         keyExtractor={String}
         getItemLayout={getRowLayout}
         onContentSizeChange={scrollToActiveRow}
-        windowSize={3}
         renderItem={({ index }) => (
           <SplitInputRow
             index={index}

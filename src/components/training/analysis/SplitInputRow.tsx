@@ -1,9 +1,11 @@
 import { memo } from 'react';
 import styled from 'styled-components/native';
+import type { Discipline } from '../../../domain/events/types';
 import { formatTime } from '../../../domain/marks/formatMark';
 import type { Mark } from '../../../domain/marks/types';
 import { createSplitDiscipline } from '../../../domain/training/runSplits';
-import { useRowInput, type EntryStore } from '../../../hooks/useMarkEntry';
+import { useRowInput, useRowStatus } from '../../../hooks/useEntryRow';
+import type { EntryStore } from '../../../hooks/useMarkEntry';
 import { t } from '../../../i18n';
 import { formatRangeWarning } from '../../../i18n/formatRangeWarning';
 import type { ColorName } from '../../../theme/colors';
@@ -44,6 +46,17 @@ const Content = styled(Touchable)`
   padding: 0 ${spacing.sm}px;
 `;
 
+type SplitTimeProps = Pick<SplitInputRowProps, 'index' | 'time' | 'entryStore'> & {
+  discipline: Discipline;
+};
+
+/** Typing a digit renders only this. */
+function SplitTime({ index, time, entryStore, discipline }: SplitTimeProps) {
+  const input = useRowInput(entryStore, index);
+  const text = input?.text ?? (time ? formatTime(time) : '');
+  return <MarkInputText variant="title" discipline={discipline} text={text} />;
+}
+
 export const SplitInputRow = memo(function SplitInputRow({
   index,
   distanceM,
@@ -52,11 +65,10 @@ export const SplitInputRow = memo(function SplitInputRow({
   onSelect,
   onDelete,
 }: SplitInputRowProps) {
-  const { isActive, input } = useRowInput(entryStore, index);
+  const { isActive, error, isReplacingEntry } = useRowStatus(entryStore, index, time !== undefined);
   const discipline = createSplitDiscipline(distanceM);
-  const error = input?.error && t(`marks.errors.${input.error}`);
-  const warning = time && !input ? formatRangeWarning(time, discipline) : null;
-  const message = error ?? warning;
+  const warning = time && !isReplacingEntry ? formatRangeWarning(time, discipline) : null;
+  const message = error ? t(`marks.errors.${error}`) : warning;
   const activeBorder = error ? 'negative' : 'accent';
 
   return (
@@ -83,11 +95,7 @@ export const SplitInputRow = memo(function SplitInputRow({
             </Text>
           ) : null}
         </Fill>
-        <MarkInputText
-          variant="title"
-          discipline={discipline}
-          text={input?.text ?? (time ? formatTime(time) : '')}
-        />
+        <SplitTime index={index} time={time} entryStore={entryStore} discipline={discipline} />
       </Content>
       {isActive && time !== undefined && (
         <IconButton

@@ -44,7 +44,7 @@ export function StopwatchRunSheet({ onSelect }: { onSelect: (lapsMs: number[]) =
   );
 
   return (
-    <Sheet title={t('training.analysis.stopwatch.title')} isScrollable={false}>
+    <Sheet title={t('training.analysis.stopwatch.title')} isScrollable={false} isFullHeight={false}>
       <VirtualList
         sections={[{ key: 'lanes', data: lanes }]}
         header={lanes.length > 0 ? recoverySwitch : undefined}

@@ -18,17 +18,20 @@ type SessionRowProps = {
 
 export function SessionRow({ session, note, children, ...touchableProps }: SessionRowProps) {
   const units = useProfile((profile) => profile.units);
+  const row = (
+    <ListRow
+      title={session.name}
+      subtitle={joinDetails(formatSessionSummary(session, units), note)}
+      leading={<ActivityBadge type={session.type} />}
+      trailing={children ? null : undefined}
+      {...touchableProps}
+    />
+  );
+  if (!children) return row;
+
   return (
     <Row>
-      <Fill>
-        <ListRow
-          title={session.name}
-          subtitle={joinDetails(formatSessionSummary(session, units), note)}
-          leading={<ActivityBadge type={session.type} />}
-          trailing={children ? null : undefined}
-          {...touchableProps}
-        />
-      </Fill>
+      <Fill>{row}</Fill>
       {children}
     </Row>
   );
