@@ -14,6 +14,8 @@ export const radii = { sm: 12, md: 14, lg: 18, xl: 24, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const PRESSED_OPACITY = 0.6;
+
 /** The largest system text scale for text that can neither wrap nor scroll. */
 export const MAX_FIXED_FONT_SCALE = 1.15;
 

@@ -5,10 +5,14 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { PRESSED_OPACITY } from '../../theme/tokens';
 
 export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
+const styles = StyleSheet.create({
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: 0.4 },
+});
 
 /** The base of every control: a button that dims while pressed or disabled. */
 export function Touchable({ style, ...pressableProps }: TouchableProps) {

@@ -1,11 +1,11 @@
-import { memo } from 'react';
+import { memo, useState, type ReactNode } from 'react';
+import { TouchableWithoutFeedback } from 'react-native';
 import styled from 'styled-components/native';
 import { useServices } from '../../hooks/useServices';
 import type { ColorName } from '../../theme/colors';
-import { radii } from '../../theme/tokens';
+import { PRESSED_OPACITY, radii } from '../../theme/tokens';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
 
 const VARIANT_STYLES = {
   character: { background: 'key', color: 'text', textVariant: 'large', rowSpan: 1 },
@@ -25,9 +25,10 @@ export type KeyProps = {
 };
 
 // The gap between keys is padding inside each key, so that no touch falls between two keys.
-const TouchTarget = styled(Touchable)<{ $rowSpan: number }>`
+const TouchTarget = styled.View<{ $rowSpan: number; $isPressed: boolean }>`
   height: ${({ $rowSpan }) => $rowSpan * 25}%;
   padding: 3px;
+  opacity: ${({ $isPressed }) => ($isPressed ? PRESSED_OPACITY : 1)};
 `;
 
 const Face = styled.View<{ $background: ColorName }>`
@@ -37,6 +38,33 @@ const Face = styled.View<{ $background: ColorName }>`
   border-radius: ${radii.sm}px;
   background-color: ${({ theme, $background }) => theme.colors[$background]};
 `;
+
+type KeyButtonProps = Pick<KeyProps, 'label' | 'onPress' | 'testID'> & {
+  rowSpan: number;
+  children: ReactNode;
+};
+
+/** `Pressable` stays pressed for at least 130 ms, which would add a third commit to each tap. */
+function KeyButton({ label, onPress, testID, rowSpan, children }: KeyButtonProps) {
+  const [isPressed, setIsPressed] = useState(false);
+  return (
+    <TouchableWithoutFeedback
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      onPress={onPress}
+    >
+      <TouchTarget
+        testID={testID}
+        role="button"
+        aria-label={label}
+        $rowSpan={rowSpan}
+        $isPressed={isPressed}
+      >
+        {children}
+      </TouchTarget>
+    </TouchableWithoutFeedback>
+  );
+}
 
 export const Key = memo(function Key({ text, icon, label, variant, onPress, testID }: KeyProps) {
   const { haptics } = useServices();
@@ -48,7 +76,7 @@ export const Key = memo(function Key({ text, icon, label, variant, onPress, test
   }
 
   return (
-    <TouchTarget testID={testID} aria-label={label} onPress={handlePress} $rowSpan={rowSpan}>
+    <KeyButton testID={testID} label={label} onPress={handlePress} rowSpan={rowSpan}>
       <Face $background={background}>
         {icon && <Icon name={icon} size={22} color={color} />}
         {text ? (
@@ -57,6 +85,6 @@ export const Key = memo(function Key({ text, icon, label, variant, onPress, test
           </Text>
         ) : null}
       </Face>
-    </TouchTarget>
+    </KeyButton>
   );
 });
