@@ -32,3 +32,16 @@ test('closes a sheet when its backdrop is pressed', async ({ app, page }) => {
 
   await expect(page.getByText('Score analysis')).toHaveCount(0);
 });
+
+test('a key dims only while it is held', async ({ app, page }) => {
+  await app.launch();
+  await app.press('home-main-event');
+  const key = app.getElement('key-5');
+  await key.hover();
+
+  await page.mouse.down();
+  await expect(key).toHaveCSS('opacity', '0.6');
+
+  await page.mouse.up();
+  await expect(key).toHaveCSS('opacity', '1');
+});

@@ -39,6 +39,7 @@ export function DeclarationSheet({ declaration }: { declaration: Declaration }) 
     <Sheet
       title={t('records.declaration.title')}
       isScrollable={false}
+      isFullHeight={false}
       footer={
         medications.length > 0 && (
           <Button
