@@ -34,8 +34,6 @@ test('closes a sheet when its backdrop is pressed', async ({ app, page }) => {
 });
 
 test('a key dims only while it is held', async ({ app, page }) => {
-  await app.launch();
-  await app.press('home-main-event');
   const key = app.getElement('key-5');
   await key.hover();
 
