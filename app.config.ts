@@ -18,12 +18,12 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.tallymark',
-    buildNumber: '1',
+    buildNumber: '2',
     infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
   },
   android: {
     package: 'app.tallymark',
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
