@@ -5,6 +5,7 @@ import type { Identified } from '../../domain/lists';
 import { spacing } from '../../theme/tokens';
 import { ListCard } from './ListCard';
 import {
+  BATCH_CHUNK_COUNT,
   countLeadingChunks,
   splitIntoChunks,
   type ListChunk,
@@ -95,6 +96,9 @@ export function VirtualList<T extends Identified>({
       data={chunks}
       renderItem={({ item }) => <MemoizedChunkView chunk={item} renderRow={renderRow} />}
       initialNumToRender={Math.max(1, countLeadingChunks(chunks, INITIAL_ROW_COUNT))}
+      maxToRenderPerBatch={BATCH_CHUNK_COUNT}
+      // Android clips by default, which detaches a focused field in `header` once it scrolls out.
+      removeClippedSubviews={false}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}

@@ -1,6 +1,8 @@
 import chunk from 'lodash/chunk';
 
 export const CHUNK_ROW_COUNT = 5;
+/** For `maxToRenderPerBatch`, whose default would mount 50 rows in one commit. */
+export const BATCH_CHUNK_COUNT = 2;
 
 export type ListSection<T> = { key: string; title?: string; data: readonly T[] };
 

@@ -6,7 +6,7 @@ import type { LaneLaps } from '../../../domain/timers/types';
 import { t } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { Card } from '../../common/Card';
-import { splitIntoChunks } from '../../common/listChunks';
+import { BATCH_CHUNK_COUNT, splitIntoChunks } from '../../common/listChunks';
 import { StatRow } from '../../common/StatRow';
 import { WindowedList } from '../../common/WindowedList';
 import { formatLaneTotal } from './describeRun';
@@ -59,6 +59,7 @@ export function RunLapList({ lanes }: { lanes: LaneLaps[] }) {
         </>
       )}
       initialNumToRender={3}
+      maxToRenderPerBatch={BATCH_CHUNK_COUNT}
       contentContainerStyle={styles.content}
     />
   );
