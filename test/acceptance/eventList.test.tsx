@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, pressByName, typeText } from '../actions';
+import { press, pressByName, pressKeys, typeText } from '../actions';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { renderApp } from '../renderApp';
 
@@ -42,6 +42,16 @@ describe('categories', () => {
     await openEventList({ data: { recentEventIds: ['se-f-castorama'] } });
 
     expect(screen.getByTestId('recent-event-se-f-castorama')).toHaveTextContent(/Sweden/);
+  });
+
+  test('lists an event as recent, with its total, on return from its calculator', async () => {
+    await openEventList();
+    await press('event-decathlon-men');
+
+    await pressKeys('1050');
+    await press('header-back');
+
+    expect(screen.getByTestId('recent-event-decathlon-men')).toHaveTextContent(/in progress · 975/);
   });
 });
 

@@ -20,3 +20,12 @@ test('replaces the main event with the event in progress after the first mark', 
   expect(screen.getByTestId('home-resume')).toHaveTextContent(/975/);
   expect(screen.queryByTestId('home-main-event')).not.toBeOnTheScreen();
 });
+
+test('does not render a mark on Home while the calculator covers it', async () => {
+  await renderApp();
+  await press('home-main-event');
+
+  await pressKeys('10.50⏎');
+
+  expect(screen.getByTestId('home-main-event', { includeHiddenElements: true })).toBeOnTheScreen();
+});

@@ -1,10 +1,11 @@
 import * as screenModule from '../../src/components/common/Screen';
-import * as textModule from '../../src/components/common/Text';
+import { Text } from '../../src/components/common/Text';
 import { advanceTime, press } from '../actions';
 import { openTimer, tapButtons } from '../timers';
 
 const renderScreen = jest.spyOn(screenModule, 'Screen');
-const renderText = jest.spyOn(textModule, 'Text');
+// The `type` of a memoized component is its render function.
+const renderText = jest.spyOn(Text, 'type');
 
 function listRenderedTexts() {
   return renderText.mock.calls.map(([props]) => props.children);

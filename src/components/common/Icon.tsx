@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../theme/colors';
 
@@ -7,7 +8,7 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 type IconProps = { name: IconName; size?: number; color?: ColorName };
 
 /** Hidden from screen readers; the control that contains it carries the label. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps) {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

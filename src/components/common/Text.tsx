@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize';
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../theme/colors';
@@ -42,7 +43,7 @@ function createStyle(
 // Text is the most frequent component, so it caches its styles instead of using a styled wrapper.
 const getStyle = memoize(createStyle, (...styleArguments) => styleArguments.join());
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = variant === 'label' ? 'muted' : 'text',
   weight = textStyles[variant].weight,
@@ -60,4 +61,4 @@ export function Text({
   const textStyle = getStyle(variant, scale, colors[color], weight, align, isNumeric);
 
   return <NativeText {...textProps} allowFontScaling={false} style={[textStyle, style]} />;
-}
+});

@@ -1,17 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import noop from 'lodash/noop';
-import { useSyncExternalStore } from 'react';
 import type { Competition } from '../../domain/competition/types';
 import { useCollectionSelector, useCollectionStore } from '../../hooks/useCollection';
-
-const skipSubscription = () => noop;
-
-/** Follows the store only while focused, so that a covered screen does no work on a key press. */
-export function useCompetitionsWhileFocused(): Competition[] {
-  const store = useCollectionStore('competitions');
-  const subscribe = useIsFocused() ? store.subscribe : skipSubscription;
-  return useSyncExternalStore(subscribe, () => store.getState().value);
-}
 
 /** Returns the current version of `competition` to a sheet, whose props are fixed. */
 export function useStoredCompetition(competition: Competition): Competition {

@@ -2,7 +2,7 @@ import { memo, useCallback } from 'react';
 import { listCategoryEvents } from '../../data/eventCategories';
 import { getEvent } from '../../data/events';
 import type { CombinedEvent, EventCategory } from '../../domain/events/types';
-import { useCollection } from '../../hooks/useCollection';
+import { useCollectionWhileFocused } from '../../hooks/useCollectionWhileFocused';
 import { useProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { VirtualList } from '../common/VirtualList';
@@ -22,7 +22,7 @@ export const CategoryEventList = memo(function CategoryEventList({
   onSelect,
 }: CategoryEventListProps) {
   const sex = useProfile((profile) => profile.sex);
-  const recentEventIds = useCollection('recentEventIds');
+  const recentEventIds = useCollectionWhileFocused('recentEventIds');
   const events = listCategoryEvents(category, sex);
 
   const sections = [

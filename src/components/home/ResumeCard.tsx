@@ -9,7 +9,7 @@ import { hasEntries } from '../../domain/scorecard/editScorecard';
 import { findRequirement } from '../../domain/scorecard/findRequirement';
 import type { ScorecardSummary } from '../../domain/scorecard/summarizeScorecard';
 import type { Draft } from '../../domain/scorecard/types';
-import { useCollectionSelector } from '../../hooks/useCollection';
+import { useCollectionWhileFocused } from '../../hooks/useCollectionWhileFocused';
 import { useProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
@@ -49,7 +49,7 @@ function describeNextStep(draft: Draft, summary: ScorecardSummary, units: UnitSy
 export function ResumeCard() {
   const navigation = useNavigation();
   const units = useProfile((profile) => profile.units);
-  const draft = useCollectionSelector('drafts', findLatestDraft);
+  const draft = findLatestDraft(useCollectionWhileFocused('drafts'));
   if (!draft) return <MainEventCard />;
 
   const event = getEvent(draft.eventId);

@@ -31,7 +31,7 @@ export function MarkRowList({ children }: { children: ReactNode }) {
   const activeRowRef = useRef<View>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
-  const scrollToRow = useLatestCallback((row: View | null) => {
+  const scrollToRow = useLatestCallback((row: View | null, { animated } = { animated: true }) => {
     activeRowRef.current = row;
     const { offset, height } = viewportRef.current;
     if (!contentRef.current || height === 0) return;
@@ -39,7 +39,7 @@ export function MarkRowList({ children }: { children: ReactNode }) {
     row?.measureLayout(contentRef.current, (_left, rowTop, _width, rowHeight) => {
       const margin = clamp((height - rowHeight) / 2, 0, SCROLL_MARGIN);
       const y = clamp(offset, rowTop + rowHeight + margin - height, rowTop - margin);
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, y) });
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated });
     });
   });
 
@@ -48,7 +48,7 @@ export function MarkRowList({ children }: { children: ReactNode }) {
       ref={scrollViewRef}
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
-        scrollToRow(activeRowRef.current);
+        scrollToRow(activeRowRef.current, { animated: false });
       }}
       onScroll={({ nativeEvent }) => (viewportRef.current.offset = nativeEvent.contentOffset.y)}
       onContentSizeChange={() => scrollToRow(activeRowRef.current)}

@@ -5,10 +5,11 @@ import { formatMark, formatTime } from '../../domain/marks/formatMark';
 import { findRequiredImperialText } from '../../domain/marks/imperial';
 import type { Mark } from '../../domain/marks/types';
 import { findRequirement, type Requirement } from '../../domain/scorecard/findRequirement';
+import type { ScorecardSummary } from '../../domain/scorecard/summarizeScorecard';
+import type { Draft } from '../../domain/scorecard/types';
 import { getRaceDistanceM } from '../../domain/scoring/scoreMark';
 import { getTimeAt, LAP_DISTANCES_M } from '../../domain/scoring/splits';
 import { isBeyondWorldRecord } from '../../domain/scoring/worldRecord';
-import { useDraft } from '../../hooks/useDraft';
 import { useProfile } from '../../hooks/useProfile';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { t } from '../../i18n';
@@ -105,13 +106,14 @@ function MarkBanner({ event, requirement, mark }: MarkBannerProps) {
   );
 }
 
+type RequirementBannerProps = { event: CombinedEvent; draft: Draft; summary: ScorecardSummary };
+
 /** States what the one blank row needs for the target total; renders nothing otherwise. */
 export const RequirementBanner = memo(function RequirementBanner({
   event,
-}: {
-  event: CombinedEvent;
-}) {
-  const { draft, summary } = useDraft(event);
+  draft,
+  summary,
+}: RequirementBannerProps) {
   const requirement = findRequirement(draft, summary, event.sex);
   if (!requirement) return null;
 

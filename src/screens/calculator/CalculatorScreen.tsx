@@ -82,7 +82,9 @@ export function CalculatorScreen({ route }: StaticScreenProps<{ eventId: string 
             summary={summary}
             isCompact={isShortScreen && isKeypadVisible}
           />
-          {mode === 'results' && <RequirementBanner event={event} />}
+          {mode === 'results' && (
+            <RequirementBanner event={event} draft={draft} summary={summary} />
+          )}
           <ScorecardControls
             event={event}
             mode={mode}

@@ -7,10 +7,10 @@ import { Screen } from '../../components/common/Screen';
 import { VirtualList } from '../../components/common/VirtualList';
 import { CompetitionRow } from '../../components/competitions/CompetitionRow';
 import { CreateCompetitionSheet } from '../../components/competitions/settings/CreateCompetitionSheet';
-import { useCompetitionsWhileFocused } from '../../components/competitions/useCompetitions';
 import { getEvent } from '../../data/events';
 import { sortCompetitions } from '../../domain/competition/editCompetition';
 import type { Competition } from '../../domain/competition/types';
+import { useCollectionWhileFocused } from '../../hooks/useCollectionWhileFocused';
 import { useOpenSheet } from '../../hooks/useSheet';
 import { t } from '../../i18n';
 import { formatEventTitle } from '../../i18n/formatText';
@@ -23,7 +23,7 @@ export function CompetitionListScreen({ route }: CompetitionListScreenProps) {
   const openSheet = useOpenSheet();
   const eventId = route.params?.eventId;
   const [eventCompetitions, otherCompetitions] = partition(
-    sortCompetitions(useCompetitionsWhileFocused()),
+    sortCompetitions(useCollectionWhileFocused('competitions')),
     (competition) => competition.eventId === eventId,
   );
 

@@ -5,13 +5,13 @@ import { NoAthletesTab } from '../../components/competitions/athletes/NoAthletes
 import type { CompetitionTab } from '../../components/competitions/CompetitionLayout';
 import { MarksTab } from '../../components/competitions/entry/MarksTab';
 import { StandingsTab } from '../../components/competitions/standings/StandingsTab';
-import { useCompetitionsWhileFocused } from '../../components/competitions/useCompetitions';
+import { useCollectionWhileFocused } from '../../hooks/useCollectionWhileFocused';
 
 const TAB_COMPONENTS = { standings: StandingsTab, marks: MarksTab, athletes: AthletesTab };
 
 export function CompetitionScreen({ route }: StaticScreenProps<{ competitionId: string }>) {
   const navigation = useNavigation();
-  const competition = useCompetitionsWhileFocused().find(
+  const competition = useCollectionWhileFocused('competitions').find(
     ({ id }) => id === route.params.competitionId,
   );
   const hasAthletes = Boolean(competition?.athletes.length);

@@ -1,12 +1,12 @@
 import { getRemainingCapacity } from '../../../domain/competition/editCompetition';
 import type { Competition } from '../../../domain/competition/types';
+import { useCollectionWhileFocused } from '../../../hooks/useCollectionWhileFocused';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { t } from '../../../i18n';
 import { Button } from '../../common/Button';
 import { Fill, Row } from '../../common/Layout';
 import { Notice } from '../../common/Notice';
 import { formatAthleteLimit } from '../formatCompetition';
-import { useCompetitionsWhileFocused } from '../useCompetitions';
 import { AddAthleteSheet } from './AddAthleteSheet';
 import { CopySourceSheet } from './CopySourceSheet';
 import { PasteAthletesSheet } from './PasteAthletesSheet';
@@ -14,7 +14,7 @@ import { PasteAthletesSheet } from './PasteAthletesSheet';
 /** The footer buttons that add athletes, or a notice if the competition is full. */
 export function AthleteActions({ competition }: { competition: Competition }) {
   const openSheet = useOpenSheet();
-  const sources = useCompetitionsWhileFocused().filter(
+  const sources = useCollectionWhileFocused('competitions').filter(
     ({ id, athletes }) => id !== competition.id && athletes.length > 0,
   );
   if (getRemainingCapacity(competition) === 0)
