@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import styled from 'styled-components/native';
 import { getColor, type ColorName } from '../../theme/colors';
 import { MAX_FIXED_FONT_SCALE } from '../../theme/tokens';
@@ -7,9 +6,10 @@ import { Text } from './Text';
 
 export type Stat = { label: string; value: string; color?: ColorName; testID?: string };
 
-const VerticalDivider = styled.View`
-  width: 1px;
-  background-color: ${getColor('border')};
+const Column = styled(Fill)<{ $hasDivider: boolean }>`
+  justify-content: space-between;
+  border-left-width: ${({ $hasDivider }) => ($hasDivider ? 1 : 0)}px;
+  border-color: ${getColor('border')};
 `;
 
 /** Equal columns of a small capital label above a number. */
@@ -17,24 +17,21 @@ export function StatRow({ stats }: { stats: Stat[] }) {
   return (
     <Row $align="stretch">
       {stats.map(({ label, value, color, testID }, index) => (
-        <Fragment key={label}>
-          {index > 0 && <VerticalDivider />}
-          <Fill accessible $justify="space-between">
-            <Text variant="label" align="center">
-              {label}
-            </Text>
-            <Text
-              testID={testID}
-              variant="title"
-              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-              align="center"
-              color={color}
-              isNumeric
-            >
-              {value}
-            </Text>
-          </Fill>
-        </Fragment>
+        <Column key={label} accessible $hasDivider={index > 0}>
+          <Text variant="label" align="center">
+            {label}
+          </Text>
+          <Text
+            testID={testID}
+            variant="title"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            align="center"
+            color={color}
+            isNumeric
+          >
+            {value}
+          </Text>
+        </Column>
       ))}
     </Row>
   );

@@ -11,13 +11,32 @@ import { formatGroupName } from './formatReference';
 import { useReferenceGroup } from './ReferenceGroupProvider';
 import { SexControl } from './SexControl';
 
+function AgeGroupChips() {
+  const { group, setGroup } = useReferenceGroup();
+  const { sex } = group;
+  // Mounting on focus scrolls to an age group that was selected on another tab.
+  if (!useIsFocused()) return null;
+
+  return (
+    <ChipGroup
+      label={t('reference.ageGroup')}
+      options={REFERENCE_AGES.map((age) => ({
+        value: age,
+        label: formatGroupName({ sex, age }),
+        testID: `reference-age-${age}`,
+      }))}
+      value={group.age}
+      onChange={(age) => setGroup({ sex, age })}
+    />
+  );
+}
+
 /** A screen whose `children` scroll below the sex and age group controls. */
 export function SpecificationScreen({ title, children }: { title: string; children: ReactNode }) {
-  const isFocused = useIsFocused();
-  const { group, isOwnGroup, setGroup } = useReferenceGroup();
-  const { sex } = group;
+  const { group, isOwnGroup } = useReferenceGroup();
+
   const subtitle = joinDetails(
-    t(`events.sexes.${sex}`),
+    t(`events.sexes.${group.sex}`),
     formatGroupName(group),
     isOwnGroup && t('reference.ownGroup'),
   );
@@ -26,19 +45,7 @@ export function SpecificationScreen({ title, children }: { title: string; childr
     <Screen title={title} subtitle={subtitle} isScrollable={false}>
       <Inset $gap="xs">
         <SexControl />
-        {/* Mounting on focus scrolls to an age group that was selected on another tab. */}
-        {isFocused && (
-          <ChipGroup
-            label={t('reference.ageGroup')}
-            options={REFERENCE_AGES.map((age) => ({
-              value: age,
-              label: formatGroupName({ sex, age }),
-              testID: `reference-age-${age}`,
-            }))}
-            value={group.age}
-            onChange={(age) => setGroup({ sex, age })}
-          />
-        )}
+        <AgeGroupChips />
       </Inset>
       <ScrollContent>{children}</ScrollContent>
     </Screen>

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { formatStopwatchTime, listLaps, type Lap } from '../../../domain/timers/stopwatch';
 import { t } from '../../../i18n';
 import { getColor } from '../../../theme/colors';
-import { Fill, Row } from '../../common/Layout';
+import { Row } from '../../common/Layout';
 import { Text } from '../../common/Text';
 import { WindowedList } from '../../common/WindowedList';
 
@@ -23,6 +23,10 @@ const BorderedLine = styled(Line)`
 
 const Cell = styled(Text).attrs({ maxFontSizeMultiplier: 1.15, isNumeric: true })``;
 
+const TimeCell = styled(Cell)`
+  flex-grow: 1;
+`;
+
 const TotalCell = styled(Cell)`
   min-width: 84px;
 `;
@@ -30,10 +34,10 @@ const TotalCell = styled(Cell)`
 export function LapHeader() {
   return (
     <Line $gap="sm" accessible>
-      <Fill>
-        <Cell variant="label">{t('timers.stopwatch.lap')}</Cell>
-      </Fill>
-      <Cell variant="label">{t('timers.stopwatch.time')}</Cell>
+      <Cell variant="label">{t('timers.stopwatch.lap')}</Cell>
+      <TimeCell variant="label" align="right">
+        {t('timers.stopwatch.time')}
+      </TimeCell>
       <TotalCell variant="label" align="right">
         {t('timers.stopwatch.total')}
       </TotalCell>
@@ -46,16 +50,14 @@ export const LapRow = memo(function LapRow({ lapNumber, lapMs, totalMs, extreme 
   return (
     <BorderedLine testID={`lap-${lapNumber}`} $gap="sm" accessible>
       <Cell color="muted">{t('timers.stopwatch.lapNumber', { lapNumber })}</Cell>
-      <Fill>
-        {extreme && (
-          <Cell variant="label" color={color} numberOfLines={1} allowFontScaling={false}>
-            {t(`timers.stopwatch.${extreme}`)}
-          </Cell>
-        )}
-      </Fill>
-      <Cell weight="bold" color={color}>
+      {extreme && (
+        <Cell variant="label" color={color} numberOfLines={1} allowFontScaling={false}>
+          {t(`timers.stopwatch.${extreme}`)}
+        </Cell>
+      )}
+      <TimeCell weight="bold" color={color} align="right">
         {formatStopwatchTime(lapMs)}
-      </Cell>
+      </TimeCell>
       <TotalCell color="muted" align="right">
         {formatStopwatchTime(totalMs)}
       </TotalCell>

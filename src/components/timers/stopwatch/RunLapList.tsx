@@ -1,5 +1,6 @@
 import mean from 'lodash/mean';
 import round from 'lodash/round';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatStopwatchTime, listLaps } from '../../../domain/timers/stopwatch';
 import type { LaneLaps } from '../../../domain/timers/types';
@@ -17,7 +18,9 @@ const styles = StyleSheet.create({
   summary: { marginTop: spacing.sm },
 });
 
-function LaneSummary({ lane, isDual }: { lane: LaneLaps; isDual: boolean }) {
+type LaneSummaryProps = { lane: LaneLaps; isDual: boolean };
+
+const LaneSummary = memo(function LaneSummary({ lane, isDual }: LaneSummaryProps) {
   const { laneNumber, lapsMs } = lane;
   const totalLabel = isDual
     ? t('timers.stopwatch.lane', { laneNumber })
@@ -38,7 +41,7 @@ function LaneSummary({ lane, isDual }: { lane: LaneLaps; isDual: boolean }) {
       <LapHeader />
     </>
   );
-}
+});
 
 /** Each lane's summary, followed by its laps. */
 export function RunLapList({ lanes }: { lanes: LaneLaps[] }) {

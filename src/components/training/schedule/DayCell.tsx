@@ -7,7 +7,6 @@ import { t } from '../../../i18n';
 import { joinDetails } from '../../../i18n/formatText';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../theme/tokens';
 import { Icon } from '../../common/Icon';
-import { Row } from '../../common/Layout';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { ACTIVITY_STYLES, type ActivityType } from '../activityStyles';
@@ -26,12 +25,19 @@ type DayCellProps = {
 
 const Container = styled(Touchable)<{ $isSelected: boolean; $isToday: boolean }>`
   width: ${CELL_WIDTH};
-  align-items: center;
+  flex-flow: row wrap;
+  align-content: flex-start;
+  justify-content: center;
   min-height: ${MIN_TOUCH_SIZE}px;
   padding: ${spacing.xs + 2}px 0 ${spacing.xs}px;
   border-radius: ${radii.sm}px;
   border: 1.5px solid ${({ theme, $isToday }) => theme.colors[$isToday ? 'accent' : 'transparent']};
   background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'accent' : 'card']};
+`;
+
+// The full width wraps the markers onto the next line.
+const DayNumber = styled(Text)`
+  width: 100%;
 `;
 
 // `activityTypes` is a new array on each render of the calendar, so props are compared by value.
@@ -55,26 +61,23 @@ export const DayCell = memo(function DayCell({
       $isSelected={isSelected}
       $isToday={isToday}
     >
-      <Text
+      <DayNumber
+        align="center"
         weight="semiBold"
         color={isSelected ? 'onAccent' : 'text'}
         maxFontSizeMultiplier={1.3}
         isNumeric
       >
         {Number(date.slice(-2))}
-      </Text>
-      {activityTypes.length > 0 && (
-        <Row>
-          {activityTypes.map((type) => (
-            <Icon
-              key={type}
-              name={ACTIVITY_STYLES[type].marker}
-              size={MARKER_SIZE}
-              color={isSelected ? 'onAccent' : ACTIVITY_STYLES[type].color}
-            />
-          ))}
-        </Row>
-      )}
+      </DayNumber>
+      {activityTypes.map((type) => (
+        <Icon
+          key={type}
+          name={ACTIVITY_STYLES[type].marker}
+          size={MARKER_SIZE}
+          color={isSelected ? 'onAccent' : ACTIVITY_STYLES[type].color}
+        />
+      ))}
     </Container>
   );
 }, isEqual);
