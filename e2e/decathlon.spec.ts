@@ -24,6 +24,20 @@ test('keeps the active row in view on a small phone', async ({ app, page }) => {
   await expect(app.getElement('row-1500m')).toBeInViewport({ ratio: 1 });
 });
 
+test('keeps the active row clear of a toast', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.pressKeys(FIRST_NINE_DECATHLON_KEYS);
+  await app.press('calculator-menu', 'menu-save');
+  await app.getElement('set-name').fill('Day 2');
+
+  await app.press('form-submit');
+
+  const toast = await app.getElement('toast').boundingBox();
+  await expect(app.getElement('row-1500m')).toBeInViewport({ ratio: 1 });
+  const row = await app.getElement('row-1500m').boundingBox();
+  expect(row.y + row.height).toBeLessThanOrEqual(toast.y);
+});
+
 test('closes a sheet when its backdrop is pressed', async ({ app, page }) => {
   await app.press('calculator-stats');
   await app.getElement('sheet-close').hover();

@@ -24,19 +24,19 @@ const Container = styled.KeyboardAvoidingView<{ $topInset: number }>`
   background-color: ${getColor('background')};
 `;
 
-const ToastAnchor = styled.View`
-  position: absolute;
-  left: 0;
-  right: 0;
+// Above a keypad the toast shortens the content, because an overlay could hide the active row.
+const ToastAnchor = styled.View<{ $hasKeypad: boolean }>`
+  position: ${({ $hasKeypad }) => ($hasKeypad ? 'relative' : 'absolute')};
   bottom: 0;
+  width: 100%;
 `;
 
-function ScreenToast() {
+function ScreenToast({ hasKeypad }: { hasKeypad: boolean }) {
   const isFocused = useIsFocused();
   const isCovered = useTopSheetId() !== null;
   if (!isFocused || isCovered) return null;
   return (
-    <ToastAnchor>
+    <ToastAnchor $hasKeypad={hasKeypad}>
       <ToastView />
     </ToastAnchor>
   );
@@ -60,7 +60,7 @@ export function Screen({
       <StorageNotice />
       <Fill>
         {isScrollable ? <ScrollContent>{children}</ScrollContent> : children}
-        <ScreenToast />
+        <ScreenToast hasKeypad={Boolean(keypad)} />
       </Fill>
       <Footer footer={footer} keypad={keypad} />
     </Container>
