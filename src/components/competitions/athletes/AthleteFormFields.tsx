@@ -5,9 +5,9 @@ import type { AthleteFields } from '../../../domain/competition/parseAthleteList
 import type { Athlete, AthleteDetails } from '../../../domain/competition/types';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { t } from '../../../i18n';
-import { Fill, Row } from '../../common/Layout';
 import { Notice } from '../../common/Notice';
 import { Text } from '../../common/Text';
+import { FieldColumns } from '../../forms/FieldColumns';
 import { TextField } from '../../forms/TextField';
 
 type AthleteFormFieldsProps = {
@@ -46,35 +46,31 @@ export function AthleteFormFields({
         onSubmitEditing={() => bibRef.current?.focus()}
         {...form.bindField('name')}
       />
-      <Row $gap="md" $align="flex-start">
-        <Fill>
-          <TextField
-            ref={bibRef}
-            testID="athlete-bib"
-            label={t('competitions.athletes.bib')}
-            isOptional
-            keyboardType="numbers-and-punctuation"
-            autoCapitalize="characters"
-            autoCorrect={false}
-            submitBehavior={hasAgeField || onReturn ? 'submit' : 'blurAndSubmit'}
-            onSubmitEditing={hasAgeField ? () => ageRef.current?.focus() : onReturn}
-            {...form.bindField('bib')}
-          />
-        </Fill>
+      <FieldColumns>
+        <TextField
+          ref={bibRef}
+          testID="athlete-bib"
+          label={t('competitions.athletes.bib')}
+          isOptional
+          keyboardType="numbers-and-punctuation"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          submitBehavior={hasAgeField || onReturn ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={hasAgeField ? () => ageRef.current?.focus() : onReturn}
+          {...form.bindField('bib')}
+        />
         {hasAgeField && (
-          <Fill>
-            <TextField
-              ref={ageRef}
-              testID="athlete-age"
-              label={t('grading.age')}
-              inputMode="numeric"
-              submitBehavior={onReturn ? 'submit' : 'blurAndSubmit'}
-              onSubmitEditing={onReturn}
-              {...form.bindField('age')}
-            />
-          </Fill>
+          <TextField
+            ref={ageRef}
+            testID="athlete-age"
+            label={t('grading.age')}
+            inputMode="numeric"
+            submitBehavior={onReturn ? 'submit' : 'blurAndSubmit'}
+            onSubmitEditing={onReturn}
+            {...form.bindField('age')}
+          />
         )}
-      </Row>
+      </FieldColumns>
       {athleteWithSameBib && (
         <Notice
           testID="bib-warning"

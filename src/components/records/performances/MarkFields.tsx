@@ -8,9 +8,9 @@ import type { RecordedMark } from '../../../domain/records/types';
 import { useCollection } from '../../../hooks/useCollection';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
-import { EqualColumns } from '../../common/EqualColumns';
 import { Stack } from '../../common/Layout';
 import { DateField } from '../../forms/DateField';
+import { FieldColumns } from '../../forms/FieldColumns';
 import { SwitchRow } from '../../forms/SwitchRow';
 import { MarkField } from '../../marks/MarkField';
 import { AgeGroupField } from '../fields/AgeGroupField';
@@ -66,7 +66,7 @@ export function MarkFields({ value, error, onChange }: PerformanceFieldsProps<Re
           />
         )}
       </Stack>
-      <EqualColumns>
+      <FieldColumns>
         <DateField
           testID="record-date"
           label={t('records.fields.date')}
@@ -78,7 +78,7 @@ export function MarkFields({ value, error, onChange }: PerformanceFieldsProps<Re
           performance={value}
           onChange={(ageGroup) => onChange({ ...value, ageGroup })}
         />
-      </EqualColumns>
+      </FieldColumns>
     </>
   );
 }

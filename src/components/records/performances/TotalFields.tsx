@@ -9,8 +9,8 @@ import { useCollection } from '../../../hooks/useCollection';
 import { useOpenSheet } from '../../../hooks/useSheet';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
-import { EqualColumns } from '../../common/EqualColumns';
 import { DateField } from '../../forms/DateField';
+import { FieldColumns } from '../../forms/FieldColumns';
 import { PickerField } from '../../forms/PickerField';
 import { SwitchRow } from '../../forms/SwitchRow';
 import { NumberSheet } from '../../keypad/NumberSheet';
@@ -63,7 +63,7 @@ export function TotalFields({ value, error, onChange }: PerformanceFieldsProps<R
         error={error}
         onPress={() => openSheet(totalSheet)}
       />
-      <EqualColumns>
+      <FieldColumns>
         <DateField
           testID="record-date"
           label={t('records.fields.date')}
@@ -72,7 +72,7 @@ export function TotalFields({ value, error, onChange }: PerformanceFieldsProps<R
           onChange={setDate}
         />
         {event.ageGradable && <AgeGroupField performance={value} onChange={setAgeGroup} />}
-      </EqualColumns>
+      </FieldColumns>
       {(isMastersGroup(value.ageGroup) || value.isAgeGraded) && (
         <SwitchRow
           title={t('records.fields.isAgeGraded')}

@@ -5,7 +5,7 @@ import { useCollectionStore } from '../../../hooks/useCollection';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useShowToast } from '../../../hooks/useShowToast';
 import { t } from '../../../i18n';
-import { Fill, Row } from '../../common/Layout';
+import { FieldColumns } from '../../forms/FieldColumns';
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../../forms/formSchemas';
 import { StepperRow } from '../../forms/StepperRow';
 import { TextField } from '../../forms/TextField';
@@ -72,23 +72,19 @@ export function StationFormSheet({ stations, index }: StationFormSheetProps) {
         isOptional
         {...form.bindField('label')}
       />
-      <Row $gap="md">
-        <Fill>
-          <DurationField
-            testID="station-work"
-            label={t('timers.run.steps.work')}
-            {...form.bindField('workS')}
-          />
-        </Fill>
-        <Fill>
-          <DurationField
-            testID="station-rest"
-            label={t('timers.run.steps.rest')}
-            min={0}
-            {...form.bindField('restS')}
-          />
-        </Fill>
-      </Row>
+      <FieldColumns>
+        <DurationField
+          testID="station-work"
+          label={t('timers.run.steps.work')}
+          {...form.bindField('workS')}
+        />
+        <DurationField
+          testID="station-rest"
+          label={t('timers.run.steps.rest')}
+          min={0}
+          {...form.bindField('restS')}
+        />
+      </FieldColumns>
       {otherStations.length > 0 && (
         <StepperRow
           title={t('timers.circuit.position')}
