@@ -106,6 +106,10 @@ test('progression', async ({ app }) => {
   await app.launch('large');
   await app.press('home-tile-records', 'tab-Progression', 'subject-long-jump');
   await app.captureScreenshot('records-progression-large');
+  await app.press('header-back', 'home-tile-profile');
+  await app.pressByName('Feet and inches', 'radio');
+  await app.press('header-back', 'home-tile-records', 'tab-Progression', 'subject-long-jump');
+  await app.captureScreenshot('records-progression-imperial');
 });
 
 test('records in the calculator', async ({ app }) => {

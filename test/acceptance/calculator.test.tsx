@@ -208,3 +208,14 @@ describe('feet and inches', () => {
     expect(screen.getByTestId('mark-discus')).toHaveTextContent('50.54');
   });
 });
+
+test('an imperial profile shares field marks with their feet and inches', async () => {
+  const draft = { entries: createEntries([1055, 701]) };
+  const app = await openCalculator({ draft, profile: { units: 'imperial' } });
+
+  await press('calculator-menu', 'menu-share');
+
+  expect(app.services.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('100 m: 10.55 (963)\nLong jump: 7.01 / 23′ 0″ (816)'),
+  );
+});

@@ -94,6 +94,14 @@ describe('progression', () => {
     expect(screen.getByText(/· 23′ 0″/)).toBeOnTheScreen();
   });
 
+  test('labels the chart in feet and inches for an imperial profile', async () => {
+    const historyResults = [createResult('long-jump', 701)];
+
+    await openRecords('Progression', { data: { historyResults }, profile: { units: 'imperial' } });
+
+    expectChart('2026: 23′ 0″');
+  });
+
   test('leaves out training bests', async () => {
     const bests = [
       createBest('long-jump', 700),

@@ -4,6 +4,7 @@ import { clearEntries, hasEntries, hasTargets } from '../../domain/scorecard/edi
 import { MAX_RESULT_SETS_PER_EVENT } from '../../domain/scorecard/resultSets';
 import type { Draft } from '../../domain/scorecard/types';
 import { useDraft } from '../../hooks/useDraft';
+import { useProfile } from '../../hooks/useProfile';
 import { useResultSets } from '../../hooks/useResultSets';
 import { useShare } from '../../hooks/useShare';
 import { useOpenSheet } from '../../hooks/useSheet';
@@ -27,6 +28,7 @@ export function CalculatorMenuSheet({ event, onDraftReplace }: CalculatorMenuShe
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const { shareText } = useShare();
+  const units = useProfile((profile) => profile.units);
   const { draft, rowParameters, updateDraft } = useDraft(event);
   const resultSets = useResultSets(event.id);
   const loadedSet = resultSets.find(({ id }) => id === draft.resultSetId);
@@ -67,7 +69,7 @@ export function CalculatorMenuSheet({ event, onDraftReplace }: CalculatorMenuShe
           testID: 'menu-share',
           icon: 'share-outline',
           title: t('calculator.share.action'),
-          onPress: () => shareText(formatScorecardText(draft)),
+          onPress: () => shareText(formatScorecardText(draft, units)),
         },
         rowParameters.some(({ discipline }) => discipline.kind === 'track') && {
           testID: 'menu-timing',

@@ -24,6 +24,7 @@ export function SetMenuSheet({ resultSet, onLoad }: SetMenuSheetProps) {
   const { clock } = useServices();
   const openSheet = useOpenSheet();
   const { shareText } = useShare();
+  const units = useProfile((profile) => profile.units);
   const store = useCollectionStore('resultSets');
   const { draft, updateDraft } = useDraft(getEvent(resultSet.eventId));
   const dateOfBirth = useProfile((profile) => profile.dateOfBirth);
@@ -83,7 +84,7 @@ export function SetMenuSheet({ resultSet, onLoad }: SetMenuSheetProps) {
           testID: 'set-share',
           icon: 'share-outline',
           title: t('calculator.share.action'),
-          onPress: () => shareText(formatScorecardText(resultSet)),
+          onPress: () => shareText(formatScorecardText(resultSet, units)),
         },
         {
           testID: 'set-rename',

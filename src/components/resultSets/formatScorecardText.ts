@@ -1,20 +1,17 @@
 import compact from 'lodash/compact';
 import { getEvent } from '../../data/events';
 import { scoreScorecard } from '../../data/scorecards';
-import { formatEntry } from '../../domain/marks/formatMark';
+import type { UnitSystem } from '../../domain/profile';
 import type { Scorecard } from '../../domain/scorecard/types';
 import { t } from '../../i18n';
-import { formatRowName } from '../../i18n/formatEquipment';
-import {
-  BLANK_TEXT,
-  formatAgeGrading,
-  formatDate,
-  formatEventTitle,
-  joinDetails,
-} from '../../i18n/formatText';
+import { formatMarkLine } from '../../i18n/formatMarkLine';
+import { formatAgeGrading, formatDate, formatEventTitle, joinDetails } from '../../i18n/formatText';
 
 /** Formats `scorecard` for a chat message: one line per mark, with no column alignment. */
-export function formatScorecardText(scorecard: Scorecard & { name?: string }): string {
+export function formatScorecardText(
+  scorecard: Scorecard & { name?: string },
+  units: UnitSystem,
+): string {
   const event = getEvent(scorecard.eventId);
   const { rows, total, doneCount, isWithdrawn, remainingRows } = scoreScorecard(scorecard);
 
@@ -24,13 +21,7 @@ export function formatScorecardText(scorecard: Scorecard & { name?: string }): s
     scorecard.ageGrading && formatAgeGrading(scorecard.ageGrading),
   ]);
   const markLines = rows.flatMap(({ parameters, entry, points }) =>
-    entry
-      ? t('calculator.share.row', {
-          discipline: formatRowName(parameters),
-          mark: formatEntry(entry, parameters.discipline.kind),
-          points: points ?? BLANK_TEXT,
-        })
-      : [],
+    entry ? formatMarkLine({ parameters, entry, points }, units) : [],
   );
   const totalLine = joinDetails(
     t('calculator.share.total', { total }),

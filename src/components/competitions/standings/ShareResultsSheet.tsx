@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { getStandings } from '../../../data/competitions';
 import type { Competition } from '../../../domain/competition/types';
+import { useProfile } from '../../../hooks/useProfile';
 import { useShare } from '../../../hooks/useShare';
 import { t } from '../../../i18n';
 import { MenuSheet } from '../../sheets/MenuSheet';
@@ -19,6 +20,7 @@ export function ShareResultsSheet({
   rowIndex,
 }: ShareResultsSheetProps) {
   const { shareText, shareFile } = useShare();
+  const units = useProfile((profile) => profile.units);
   const competition = useStoredCompetition(initialCompetition);
   const standings = useMemo(() => getStandings(competition, rowIndex), [competition, rowIndex]);
 
@@ -39,7 +41,7 @@ export function ShareResultsSheet({
           icon: 'document-text-outline',
           title: t('competitions.share.textFile'),
           subtitle: t('competitions.share.textFileHint'),
-          onPress: () => shareFile(createResultsTextFile(competition, standings)),
+          onPress: () => shareFile(createResultsTextFile(competition, standings, units)),
         },
         {
           testID: 'share-csv-file',

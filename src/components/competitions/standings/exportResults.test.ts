@@ -54,8 +54,14 @@ describe('message', () => {
 });
 
 test('the text file lists each mark with its points', () => {
-  expect(createResultsTextFile(finished, getStandings(finished)).content).toContain(
+  expect(createResultsTextFile(finished, getStandings(finished), 'metric').content).toContain(
     '1. Athlete B (bib 2) · 6810\n   100 m hurdles: 13.56 (1041)\n   High jump: 1.98 (1211)',
+  );
+});
+
+test('the text file of an imperial profile adds feet and inches to field marks', () => {
+  expect(createResultsTextFile(finished, getStandings(finished), 'imperial').content).toContain(
+    '100 m hurdles: 13.56 (1041)\n   High jump: 1.98 / 6′ 6″ (1211)',
   );
 });
 

@@ -6,8 +6,9 @@ import { getEvent, getEventDisciplines } from '../../../data/events';
 import type { Standing, Standings } from '../../../domain/competition/standings';
 import type { Competition } from '../../../domain/competition/types';
 import { formatEntry } from '../../../domain/marks/formatMark';
+import type { UnitSystem } from '../../../domain/profile';
 import { t } from '../../../i18n';
-import { formatRowName } from '../../../i18n/formatEquipment';
+import { formatMarkLine } from '../../../i18n/formatMarkLine';
 import { BLANK_TEXT, formatDate, formatEventTitle, joinDetails } from '../../../i18n/formatText';
 import type { TextFile } from '../../../services/Sharing';
 import { formatAge, formatBib, formatStandingsTitle, listScoringNotes } from '../formatCompetition';
@@ -45,13 +46,15 @@ function formatStandingLine(standing: Standing, { editionId }: Competition): str
   );
 }
 
-function listMarkLines({ rowParameters, rowPoints, entries }: Standing): string[] {
+function listMarkLines(
+  { rowParameters, rowPoints, entries }: Standing,
+  units: UnitSystem,
+): string[] {
   return rowParameters.flatMap((parameters, index) => {
     const entry = entries[parameters.discipline.id];
     const points = rowPoints[index] ?? null;
     if (!entry || points === null) return [];
-    const mark = formatEntry(entry, parameters.discipline.kind);
-    return `   ${t('calculator.share.row', { discipline: formatRowName(parameters), mark, points })}`;
+    return `   ${formatMarkLine({ parameters, entry, points }, units)}`;
   });
 }
 
@@ -61,9 +64,13 @@ export function formatResultsMessage(competition: Competition, standings: Standi
   return [formatHeading(competition, standings), '', ...lines].join('\n');
 }
 
-export function createResultsTextFile(competition: Competition, standings: Standings): TextFile {
+export function createResultsTextFile(
+  competition: Competition,
+  standings: Standings,
+  units: UnitSystem,
+): TextFile {
   const paragraphs = standings.rows.map((standing) =>
-    [formatStandingLine(standing, competition), ...listMarkLines(standing)].join('\n'),
+    [formatStandingLine(standing, competition), ...listMarkLines(standing, units)].join('\n'),
   );
   return {
     name: createFileName(competition, 'txt'),

@@ -2,6 +2,7 @@ import { getDiscipline } from '../../../data/disciplines';
 import { getYear } from '../../../domain/dates';
 import { getElement } from '../../../domain/lists';
 import { formatDelta, formatHundredths, formatTime } from '../../../domain/marks/formatMark';
+import type { Profile } from '../../../domain/profile';
 import type { Progression } from '../../../domain/records/progression';
 import { isTotal, type Performance } from '../../../domain/records/types';
 import { useCollection } from '../../../hooks/useCollection';
@@ -27,6 +28,12 @@ const GAIN_FORMATTERS = {
 function getUnit(performance: Performance): keyof typeof GAIN_FORMATTERS {
   if (isTotal(performance)) return 'points';
   return getDiscipline(performance.disciplineId).kind === 'track' ? 'time' : 'metres';
+}
+
+/** A label has room for one unit, which is the profile's. */
+function formatChartLabel(performance: Performance, profile: Profile): string {
+  const inchesText = profile.units === 'imperial' && formatPerformanceInches(performance, profile);
+  return inchesText || formatPerformanceValue(performance);
 }
 
 /** The best of a series, its gain on the first year, and the chart of every year. */
@@ -65,7 +72,7 @@ export function ProgressionCard({ progression }: { progression: Progression<Perf
         values={yearBests.map((performance) => ({
           year: getYear(performance.date),
           value: getRating(performance),
-          label: formatPerformanceValue(performance),
+          label: formatChartLabel(performance, profile),
         }))}
       />
       {yearBests.length === 1 && (
