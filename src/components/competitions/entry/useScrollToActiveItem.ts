@@ -49,9 +49,14 @@ export function useScrollToActiveItem<T extends Identified>(
     listRef.current?.scrollToOffset({ offset: Math.max(0, centeredOffset), animated: false });
   }, [centeredOffset, layouts, viewportHeight]);
 
-  const setItemHeight = useCallback((id: string, height: number) => {
-    setHeights((current) => (current[id] === height ? current : { ...current, [id]: height }));
-  }, []);
+  const setItemHeight = useCallback(
+    (id: string, height: number) => {
+      setHeights((current) =>
+        (current[id] ?? estimatedHeight) === height ? current : { ...current, [id]: height },
+      );
+    },
+    [estimatedHeight],
+  );
 
   const listProps = {
     getItemLayout: (_items, index) => getElement(layouts, index),
