@@ -1,3 +1,4 @@
+import type { ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorName } from '../../theme/colors';
 import { Row } from './Layout';
@@ -29,18 +30,22 @@ export function TableHeader({ labels }: { labels: string[] }) {
   );
 }
 
-type TableRowProps = {
+type TableRowProps = Pick<ViewProps, 'style' | 'testID'> & {
   cells: string[];
   /** Defaults to the last column. */
   boldIndex?: number;
   color?: ColorName;
-  testID?: string;
 };
 
 /** Equal columns of numbers: the first aligned left, the others right. */
-export function TableRow({ cells, boldIndex = cells.length - 1, color, testID }: TableRowProps) {
+export function TableRow({
+  cells,
+  boldIndex = cells.length - 1,
+  color,
+  ...viewProps
+}: TableRowProps) {
   return (
-    <Container testID={testID} $gap="sm" accessible>
+    <Container {...viewProps} $gap="sm" accessible>
       {cells.map((cell, index) => (
         <Cell
           key={index}

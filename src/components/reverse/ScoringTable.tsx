@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import type { ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { formatDelta, formatMark } from '../../domain/marks/formatMark';
 import { findRequiredImperialText } from '../../domain/marks/imperial';
@@ -8,6 +9,7 @@ import { buildScoringTable, type ScoringTableRow } from '../../domain/scoring/sc
 import { useProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatRowName } from '../../i18n/formatEquipment';
+import { spacing } from '../../theme/tokens';
 import { Inset } from '../common/Layout';
 import { ListCard } from '../common/ListCard';
 import { TABLE_ROW_HEIGHT, TableHeader, TableRow } from '../common/TableRow';
@@ -42,13 +44,15 @@ const ScoringRow = memo(function ScoringRow({
   centerMark,
   parameters,
   isHandTimed,
-}: ScoringTableProps & ScoringTableRow) {
+  style,
+}: ScoringTableProps & ScoringTableRow & Pick<ViewProps, 'style'>) {
   const units = useProfile((profile) => profile.units);
   const imperialText = findRequiredImperialText(mark, parameters.discipline, units);
   const isResult = mark === centerMark;
   return (
     <TableRow
       testID="scoring-row"
+      style={style}
       color={isResult ? 'accentText' : 'text'}
       cells={[
         formatMark(mark, parameters.discipline.kind, isHandTimed),
@@ -77,7 +81,8 @@ export function ScoringTablePreview(props: ScoringTableProps) {
   );
 }
 
-const SheetRow = styled(Inset)<{ $isResult: boolean }>`
+const SheetRow = styled(ScoringRow)<{ $isResult: boolean }>`
+  padding: 0 ${spacing.lg}px;
   background-color: ${({ theme, $isResult }) => theme.colors[$isResult ? 'accentTint' : 'card']};
 `;
 
@@ -103,9 +108,7 @@ export function ScoringTableSheet(props: ScoringTableProps) {
         data={rows}
         keyExtractor={({ mark }) => String(mark)}
         renderItem={({ item, index }) => (
-          <SheetRow $isResult={index === resultIndex}>
-            <ScoringRow {...props} {...item} />
-          </SheetRow>
+          <SheetRow {...props} {...item} $isResult={index === resultIndex} />
         )}
         getItemLayout={(_rows, index) => ({
           index,
