@@ -102,6 +102,17 @@ describe('progression', () => {
     expectChart('2026: 23′ 0″');
   });
 
+  test('gives the gain of a field mark with its unit', async () => {
+    const historyResults = [
+      createResult('long-jump', 662, { date: '2022-07-01' }),
+      createResult('long-jump', 731),
+    ];
+
+    await openRecords('Progression', { data: { historyResults } });
+
+    expect(screen.getByText('+0.69 m since 2022')).toBeOnTheScreen();
+  });
+
   test('leaves out training bests', async () => {
     const bests = [
       createBest('long-jump', 700),

@@ -21,7 +21,7 @@ import { useComparator } from '../performances/useComparator';
 
 const GAIN_FORMATTERS = {
   points: formatDelta,
-  metres: (gain: number) => `+${formatHundredths(gain)}`,
+  metres: (gain: number) => t('marks.units.m', { value: `+${formatHundredths(gain)}` }),
   time: (gain: number) => `−${formatTime(gain)}`,
 };
 
