@@ -18,12 +18,12 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.tallymark',
-    buildNumber: '2',
+    buildNumber: '3',
     infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
   },
   android: {
     package: 'app.tallymark',
-    versionCode: 2,
+    versionCode: 3,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
