@@ -23,6 +23,10 @@ const BorderedLine = styled(Line)`
 
 const Cell = styled(Text).attrs({ maxFontSizeMultiplier: 1.15, isNumeric: true })``;
 
+const ExtremeCell = styled(Cell)`
+  flex-shrink: 1;
+`;
+
 const TimeCell = styled(Cell)`
   flex-grow: 1;
 `;
@@ -51,9 +55,9 @@ export const LapRow = memo(function LapRow({ lapNumber, lapMs, totalMs, extreme 
     <BorderedLine testID={`lap-${lapNumber}`} $gap="sm" accessible>
       <Cell color="muted">{t('timers.stopwatch.lapNumber', { lapNumber })}</Cell>
       {extreme && (
-        <Cell variant="label" color={color} numberOfLines={1} allowFontScaling={false}>
+        <ExtremeCell variant="label" color={color} numberOfLines={1} allowFontScaling={false}>
           {t(`timers.stopwatch.${extreme}`)}
-        </Cell>
+        </ExtremeCell>
       )}
       <TimeCell weight="bold" color={color} align="right">
         {formatStopwatchTime(lapMs)}
