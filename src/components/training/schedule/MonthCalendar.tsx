@@ -40,6 +40,10 @@ const Weekday = styled(Text)`
   padding: ${spacing.xs}px 0;
 `;
 
+const BlankCell = styled.View`
+  width: ${CELL_WIDTH};
+`;
+
 const Legend = styled(Row)`
   flex-wrap: wrap;
   column-gap: 2px;
@@ -101,24 +105,21 @@ export function MonthCalendar({
             </Weekday>
           ))}
       </Row>
-      {weeks.map((dates, weekIndex) => (
-        <Row
-          key={weekIndex}
-          $align="stretch"
-          $justify={weekIndex === 0 ? 'flex-end' : 'flex-start'}
-        >
-          {dates.map(
-            (date, dayIndex) =>
-              date && (
-                <DayCell
-                  key={dayIndex}
-                  date={date}
-                  activityTypes={listTypes(activitiesByDate[date])}
-                  isSelected={date === selectedDate}
-                  isToday={date === today}
-                  onSelect={onSelect}
-                />
-              ),
+      {weeks.map((week, weekIndex) => (
+        <Row key={weekIndex} $align="stretch">
+          {week.map((date, dayIndex) =>
+            date ? (
+              <DayCell
+                key={dayIndex}
+                date={date}
+                activityTypes={listTypes(activitiesByDate[date])}
+                isSelected={date === selectedDate}
+                isToday={date === today}
+                onSelect={onSelect}
+              />
+            ) : (
+              <BlankCell key={dayIndex} />
+            ),
           )}
         </Row>
       ))}
